@@ -1,0 +1,32 @@
+import type { Pool } from 'pg';
+import type { Logger } from 'pino';
+import type { Clock } from './clock';
+import type { Configuration } from './configuration';
+import type { RecalculationStep } from './feature';
+import type { RateLimiter } from './http/rateLimiter';
+import type { JobQueue } from './jobs/jobQueue';
+import type { Mailer } from './mailer';
+import type { NflDataSource } from './platforms/nflDataSource';
+import type { PlatformAdapters } from './platforms/platformAdapter';
+import type { Realtime } from './realtime/realtime';
+
+/** What an entry point hands to `createServer`. */
+export interface ServerDependencies {
+  configuration: Configuration;
+  pool: Pool;
+  clock: Clock;
+  logger: Logger;
+  mailer: Mailer;
+  jobs: JobQueue;
+  adapters: PlatformAdapters;
+  nflData: NflDataSource;
+}
+
+/** What routes, socket handlers and jobs work with. */
+export interface Context extends ServerDependencies {
+  realtime: Realtime;
+  rateLimiter: RateLimiter;
+  recalculationSteps: RecalculationStep[];
+  /** Aborted when the server starts to shut down. */
+  shutdownSignal: AbortSignal;
+}

@@ -1,0 +1,56 @@
+import { groupBy, sortBy } from 'es-toolkit';
+
+export interface WeeklyRoster {
+  managerId: string;
+  year: number;
+  week: number;
+  playerIds: string[];
+}
+
+export interface Stint {
+  playerId: string;
+  managerId: string;
+  startYear: number;
+  startWeek: number;
+  endYear: number;
+  endWeek: number;
+  weekCount: number;
+}
+
+function calculateManagerStints(rosters: WeeklyRoster[]): Stint[] {
+  const stints: Stint[] = [];
+  let previousStintsByPlayer = new Map<string, Stint>();
+
+  for (const { managerId, year, week, playerIds } of sortBy(rosters, ['year', 'week'])) {
+    const stintsByPlayer = new Map<string, Stint>();
+    for (const playerId of playerIds) {
+      let stint = previousStintsByPlayer.get(playerId);
+      if (!stint || year - stint.endYear > 1) {
+        stint = {
+          playerId,
+          managerId,
+          startYear: year,
+          startWeek: week,
+          endYear: year,
+          endWeek: week,
+          weekCount: 0,
+        };
+        stints.push(stint);
+      }
+      stint.endYear = year;
+      stint.endWeek = week;
+      stint.weekCount += 1;
+      stintsByPlayer.set(playerId, stint);
+    }
+    previousStintsByPlayer = stintsByPlayer;
+  }
+  return stints;
+}
+
+/**
+ * Returns each unbroken run of weeks that a player spent with one manager. A run continues into the next season, and across
+ * weeks in which the manager has no recorded roster, such as after a playoff elimination.
+ */
+export function calculateStints(rosters: WeeklyRoster[]): Stint[] {
+  return Object.values(groupBy(rosters, roster => roster.managerId)).flatMap(calculateManagerStints);
+}

@@ -1,0 +1,106 @@
+import { EventEmitter } from 'node:events';
+import { noop, range } from 'es-toolkit';
+import type { Pool } from 'pg';
+import PgBoss from 'pg-boss';
+import type { Logger } from 'pino';
+import type { Context } from '../context';
+
+const POLL_INTERVAL_MS = 2000;
+const RETRY_LIMIT = 3;
+const RETRY_DELAY_SECONDS = 30;
+/** Longer than the slowest import, which waits on a platform's request budget. */
+const JOB_TIMEOUT_SECONDS = 6 * 60 * 60;
+
+/** Background work. A job can run again after a failure, so it must be idempotent. */
+export interface Job<Payload extends object = Record<string, never>> {
+  name: string;
+  /** A cron expression in UTC. One instance runs each occurrence, with an empty payload. */
+  cron?: string;
+  /** Also run, with an empty payload, when an instance starts. */
+  runsAtStartup?: boolean;
+  /** How many runs one instance handles at a time. The default is 1. */
+  workerCount?: number;
+  run(context: Context, payload: Payload): Promise<void>;
+}
+
+export interface JobQueue {
+  start(jobs: Job<object>[], context: Context): Promise<void>;
+  /** Queues a run, unless one with the same `payload` is already waiting. */
+  sendJob<Payload extends object>(job: Job<Payload>, payload: Payload, delaySeconds?: number): Promise<void>;
+  stop(): Promise<void>;
+}
+
+export function createJobQueue(pool: Pool, logger: Logger): JobQueue {
+  const boss = new PgBoss({ db: { executeSql: (sql, values) => pool.query(sql, values) } });
+  boss.on('error', error => logger.error({ err: error }, 'Job queue error'));
+  /** An event named after a job wakes that job's idle workers. */
+  const wakeUps = new EventEmitter();
+  const workers: Promise<void>[] = [];
+  let pollTimer: NodeJS.Timeout | undefined;
+  let isStopping = false;
+
+  function wakeAllWorkers(): void {
+    wakeUps.eventNames().forEach(jobName => wakeUps.emit(jobName));
+  }
+
+  async function sendJob(job: Job<object>, payload: object, delaySeconds = 0): Promise<void> {
+    await boss.send(job.name, payload, { singletonKey: JSON.stringify(payload), startAfter: delaySeconds });
+    wakeUps.emit(job.name);
+  }
+
+  /** Returns false if no run of `job` is waiting. */
+  async function runNextJob(job: Job<object>, context: Context): Promise<boolean> {
+    const [queuedJob] = await boss.fetch<object | null>(job.name);
+    if (!queuedJob) return false;
+    try {
+      await job.run(context, queuedJob.data ?? {});
+      await boss.complete(job.name, queuedJob.id);
+    } catch (error) {
+      logger.error({ err: error, job: job.name }, 'Job failed');
+      // If the database is unreachable, the job is retried after JOB_TIMEOUT_SECONDS.
+      await boss.fail(job.name, queuedJob.id).catch(noop);
+    }
+    return true;
+  }
+
+  // `boss.work` does not await its own `complete` and `fail` calls, so a database outage would end the process.
+  async function runWorker(job: Job<object>, context: Context): Promise<void> {
+    while (!isStopping) {
+      const wakeUp = new Promise(resolve => wakeUps.once(job.name, resolve));
+      let hasBacklog = true;
+      while (hasBacklog && !isStopping) hasBacklog = await runNextJob(job, context);
+      await wakeUp;
+    }
+  }
+
+  return {
+    sendJob,
+    async start(jobs, context) {
+      await boss.start();
+      // All queues exist before any worker starts, because jobs send other jobs.
+      for (const { name } of jobs) {
+        await boss.createQueue(name, {
+          name,
+          policy: 'short',
+          retryLimit: RETRY_LIMIT,
+          retryDelay: RETRY_DELAY_SECONDS,
+          retryBackoff: true,
+          expireInSeconds: JOB_TIMEOUT_SECONDS,
+        });
+      }
+      for (const job of jobs) {
+        workers.push(...range(job.workerCount ?? 1).map(() => runWorker(job, context)));
+        if (job.cron) await boss.schedule(job.name, job.cron);
+        if (job.runsAtStartup) await sendJob(job, {});
+      }
+      pollTimer = setInterval(wakeAllWorkers, POLL_INTERVAL_MS);
+    },
+    async stop() {
+      isStopping = true;
+      clearInterval(pollTimer);
+      wakeAllWorkers();
+      await Promise.all(workers);
+      await boss.stop();
+    },
+  };
+}

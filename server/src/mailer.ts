@@ -1,0 +1,26 @@
+import { createTransport } from 'nodemailer';
+
+/** Below the phone's 15 s request timeout, so that the user sees the real cause. */
+const SMTP_TIMEOUT_MS = 10_000;
+
+export interface Mail {
+  to: string;
+  subject: string;
+  text: string;
+}
+
+export interface Mailer {
+  sendMail(mail: Mail): Promise<unknown>;
+}
+
+export function createSmtpMailer(smtpUrl: string, from: string): Mailer {
+  return createTransport(
+    {
+      url: smtpUrl,
+      connectionTimeout: SMTP_TIMEOUT_MS,
+      greetingTimeout: SMTP_TIMEOUT_MS,
+      socketTimeout: SMTP_TIMEOUT_MS,
+    },
+    { from },
+  );
+}

@@ -1,0 +1,32 @@
+import { startFakeScoreboard } from './fakeScoreboard';
+import { createNflWorld } from './generator/nflWorld';
+import { startFakeSleeper } from './sleeper/fakeSleeper';
+
+/** The fakes need no protection from load, and their failures should not slow a test down. */
+export const FAKE_REQUEST_POLICY = {
+  budget: { burstSize: 1_000_000, requestsPerMinute: 1_000_000 },
+  retryDelayMs: 1,
+};
+
+export type FakePlatforms = Awaited<ReturnType<typeof startFakePlatforms>>;
+
+/** Starts every platform's fake on loopback, in a world whose season is in progress at `now`. */
+export async function startFakePlatforms(now: Date) {
+  const world = createNflWorld(now);
+  const servers = { sleeper: await startFakeSleeper(world), scoreboard: await startFakeScoreboard(world) };
+
+  return {
+    world,
+    ...servers,
+    /** Points every platform origin of the server's configuration at loopback. */
+    environment: {
+      SLEEPER_BASE_URL: servers.sleeper.url,
+      ESPN_BASE_URL: servers.scoreboard.url,
+      ESPN_FAN_BASE_URL: servers.scoreboard.url,
+      ESPN_SCOREBOARD_BASE_URL: servers.scoreboard.url,
+      MFL_BASE_URL: servers.scoreboard.url,
+    },
+    resetBehavior: () => Object.values(servers).forEach(server => server.resetBehavior()),
+    stop: () => Promise.all(Object.values(servers).map(server => server.stop())),
+  };
+}
