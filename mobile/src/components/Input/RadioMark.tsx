@@ -1,0 +1,14 @@
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import type { ReactElement } from 'react';
+import { Icon } from '../Text/Icon';
+
+export function RadioMark({ isChecked }: { isChecked: boolean }): ReactElement {
+  return (
+    <Icon
+      icon={isChecked ? CircleCheck : Circle}
+      size={22}
+      color={isChecked ? 'primaryText' : 'foregroundMuted'}
+    />
+  );
+}

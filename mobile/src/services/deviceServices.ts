@@ -1,0 +1,42 @@
+import type { AsyncStorage } from '@react-native-async-storage/async-storage';
+import type { View } from 'react-native';
+
+export type Unsubscribe = () => void;
+
+export type KeyValueStorage = Pick<
+  AsyncStorage,
+  'getItem' | 'setItem' | 'getMany' | 'setMany' | 'removeMany' | 'getAllKeys'
+>;
+
+export interface TokenStorage {
+  readToken(): Promise<string | null>;
+  writeToken(token: string): Promise<void>;
+  deleteToken(): Promise<void>;
+}
+
+export interface NetworkStatus {
+  /** Calls `listener` with the current state, and again on each change. */
+  watchConnection(listener: (isConnected: boolean) => void): Unsubscribe;
+}
+
+export type HapticEffect = 'selection' | 'impact' | 'removal' | 'success' | 'error';
+
+export interface Haptics {
+  playEffect(effect: HapticEffect): void;
+}
+
+/** Both functions resolve when the user cancels. */
+export interface Sharing {
+  shareText(text: string): Promise<void>;
+  /** Shares a picture of `view`, with `text` as its caption. */
+  shareView(view: View, text: string): Promise<void>;
+}
+
+/** Everything that the app needs from the phone. The entry point passes it to `App`. */
+export interface DeviceServices {
+  storage: KeyValueStorage;
+  tokenStorage: TokenStorage;
+  network: NetworkStatus;
+  haptics: Haptics;
+  sharing: Sharing;
+}

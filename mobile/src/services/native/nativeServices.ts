@@ -1,0 +1,21 @@
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import NetInfo from '@react-native-community/netinfo';
+import type { DeviceServices } from '../deviceServices';
+import { nativeHaptics } from './haptics';
+import { nativeSharing } from './sharing';
+import { keychainTokenStorage } from './tokenStorage';
+
+export function createNativeServices(): DeviceServices {
+  // NetInfo's reachability check calls a third-party address, and the app needs only the connection state.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
+
+  return {
+    storage: createAsyncStorage('rafters'),
+    tokenStorage: keychainTokenStorage,
+    network: {
+      watchConnection: listener => NetInfo.addEventListener(state => listener(state.isConnected !== false)),
+    },
+    haptics: nativeHaptics,
+    sharing: nativeSharing,
+  };
+}

@@ -1,0 +1,55 @@
+import type { ItemList } from '@rafters/contracts/http';
+import type {
+  ClaimableTeam,
+  ClaimRequest,
+  JoinRequest,
+  League,
+  LeagueCard,
+} from '@rafters/contracts/leagues';
+import { api, getLeagueTags, type LeagueArguments } from './api';
+
+export const leaguesApi = api.injectEndpoints({
+  endpoints: build => ({
+    listLeagues: build.query<ItemList<LeagueCard>, void>({
+      query: () => ({ url: '/leagues' }),
+      providesTags: ['LeagueList'],
+    }),
+    getLeague: build.query<League, LeagueArguments>({
+      query: ({ leagueId }) => ({ url: `/leagues/${leagueId}` }),
+      providesTags: getLeagueTags,
+    }),
+    listTeams: build.query<ItemList<ClaimableTeam> & { league: LeagueCard }, LeagueArguments>({
+      query: ({ leagueId }) => ({ url: `/leagues/${leagueId}/teams` }),
+      providesTags: getLeagueTags,
+    }),
+    joinLeague: build.mutation<LeagueCard, JoinRequest>({
+      query: body => ({ url: '/memberships', method: 'POST', body }),
+      invalidatesTags: ['LeagueList'],
+    }),
+    claimTeam: build.mutation<LeagueCard, LeagueArguments & ClaimRequest>({
+      query: ({ leagueId, ...body }) => ({ url: `/leagues/${leagueId}/claims`, method: 'POST', body }),
+      invalidatesTags: ['LeagueList', 'League'],
+    }),
+    startSync: build.mutation<LeagueCard, LeagueArguments>({
+      query: ({ leagueId }) => ({ url: `/leagues/${leagueId}/syncs`, method: 'POST' }),
+      invalidatesTags: league => (league ? ['LeagueList', 'League'] : []),
+    }),
+  }),
+});
+
+export const {
+  useListLeaguesQuery,
+  useGetLeagueQuery,
+  useListTeamsQuery,
+  useJoinLeagueMutation,
+  useClaimTeamMutation,
+  useStartSyncMutation,
+} = leaguesApi;
+
+/** Returns the league that League Home has loaded. It makes a request only if nothing is cached. */
+export function useCachedLeague(leagueId: string): League | undefined {
+  return useGetLeagueQuery(
+    { leagueId },
+    { refetchOnMountOrArgChange: false, selectFromResult: ({ currentData }) => ({ currentData }) },
+  ).currentData;
+}

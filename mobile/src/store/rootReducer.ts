@@ -1,0 +1,16 @@
+import { combineSlices } from '@reduxjs/toolkit';
+import { api } from './api/api';
+import { networkSlice } from './slices/networkSlice';
+import { preferencesSlice } from './slices/preferencesSlice';
+import { queueSlice } from './slices/queueSlice';
+import { sessionSlice } from './slices/sessionSlice';
+import { toastSlice } from './slices/toastSlice';
+
+export const rootReducer = combineSlices(
+  api,
+  networkSlice,
+  preferencesSlice,
+  queueSlice,
+  sessionSlice,
+  toastSlice,
+);
