@@ -35,9 +35,14 @@ export function Screen({ header, footer, backdrop = DEFAULT_BACKDROP, children }
           {header}
           <OfflineBanner />
           <View className="flex-1">{children}</View>
-          {footer ? <View className="gap-2.5 px-4 pb-3 pt-2">{footer}</View> : null}
+          {footer ? <ScreenFooter>{footer}</ScreenFooter> : null}
         </View>
       </KeyboardAvoidingView>
     </View>
   );
+}
+
+/** The layout of `Screen`'s footer, for a form that renders its own buttons after its scrolling content. */
+export function ScreenFooter({ children }: { children: ReactNode }): ReactElement {
+  return <View className="gap-2.5 px-4 pb-3 pt-2">{children}</View>;
 }

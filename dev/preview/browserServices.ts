@@ -1,0 +1,40 @@
+import type { DeviceServices, KeyValueStorage } from '../../mobile/src/services/deviceServices';
+
+const TOKEN_KEY = 'token';
+
+const storage: KeyValueStorage = {
+  getItem: async key => localStorage.getItem(key),
+  setItem: async (key, value) => localStorage.setItem(key, value),
+  getMany: async keys => Object.fromEntries(keys.map(key => [key, localStorage.getItem(key)])),
+  setMany: async entries =>
+    Object.entries(entries).forEach(([key, value]) => localStorage.setItem(key, value)),
+  removeMany: async keys => keys.forEach(key => localStorage.removeItem(key)),
+  getAllKeys: async () => Object.keys(localStorage),
+};
+
+function watchConnection(listener: (isConnected: boolean) => void) {
+  const subscription = new AbortController();
+  const reportConnection = () => listener(navigator.onLine);
+  for (const eventName of ['online', 'offline'])
+    addEventListener(eventName, reportConnection, { signal: subscription.signal });
+  reportConnection();
+  return () => subscription.abort();
+}
+
+/** The browser's stand-ins for the phone. */
+export function createBrowserServices(): DeviceServices {
+  return {
+    storage,
+    tokenStorage: {
+      readToken: () => storage.getItem(TOKEN_KEY),
+      writeToken: token => storage.setItem(TOKEN_KEY, token),
+      deleteToken: () => storage.removeMany([TOKEN_KEY]),
+    },
+    network: { watchConnection },
+    haptics: { playEffect() {} },
+    sharing: {
+      shareText: async text => alert(`A phone would share:\n\n${text}`),
+      shareView: async (_view, text) => alert(`A phone would share a picture of the card, with:\n\n${text}`),
+    },
+  };
+}

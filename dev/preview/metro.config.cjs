@@ -1,0 +1,22 @@
+const path = require('node:path');
+const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
+
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  watchFolders: ['node_modules', 'contracts', 'mobile', 'test/fakes'].map(directory =>
+    path.resolve(__dirname, '../..', directory),
+  ),
+  reporter: { update() {} },
+  // React Native's start-up modules need the native runtime.
+  serializer: { getModulesRunBeforeMainModule: () => [], getPolyfills: () => [] },
+  resolver: {
+    platforms: ['web'],
+    resolverMainFields: ['browser', 'module', 'main'],
+    unstable_conditionNames: ['browser'],
+    resolveRequest: (context, moduleName, platform) =>
+      context.resolveRequest(
+        { ...context, preferNativePlatform: false },
+        moduleName === 'react-native' ? 'react-native-web' : moduleName,
+        platform,
+      ),
+  },
+});

@@ -1,0 +1,32 @@
+import type { League, ManagerSummary } from '@rafters/contracts/leagues';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { Avatar } from '../Avatar/Avatar';
+import { Row } from './Row';
+import { AppText } from '../Text/AppText';
+import { RankChange } from '../Text/RankChange';
+
+interface RankedRowProps {
+  league: Pick<League, 'id' | 'managerId'>;
+  manager: ManagerSummary;
+  rank: number;
+  /** Ranks gained. Undefined hides the indicator. */
+  rankChange?: number | null;
+  children: ReactNode;
+}
+
+/** A table row that starts with a rank and an avatar. The viewer's own row is highlighted. */
+export function RankedRow({ league, manager, rank, rankChange, children }: RankedRowProps): ReactElement {
+  return (
+    <Row isHighlighted={manager.managerId === league.managerId}>
+      <View className="min-w-6 items-center">
+        <AppText variant="figure" color={rank === 1 ? 'highlightText' : 'foreground'}>
+          {rank}
+        </AppText>
+        {rankChange !== undefined && <RankChange change={rankChange} />}
+      </View>
+      <Avatar subject={manager} />
+      {children}
+    </Row>
+  );
+}

@@ -1,0 +1,4 @@
+import { MatchupScreen } from './MatchupScreen';
+import { MetricWeightsScreen } from './MetricWeightsScreen';
+
+export const RANKINGS_SCREENS = { Matchup: MatchupScreen, MetricWeights: MetricWeightsScreen };

@@ -1,0 +1,4 @@
+module.exports = {
+  ...require('../phone/jest.config.cjs'),
+  testMatch: ['<rootDir>/test/acceptance/*.test.{ts,tsx}'],
+};
