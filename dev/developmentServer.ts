@@ -7,6 +7,7 @@ import { createPlatforms } from '../server/src/platforms';
 import { FAKE_REQUEST_POLICY, startFakePlatforms } from '../test/fakes/fakePlatforms';
 import { startFakeSmtpServer, type ReceivedCode } from '../test/fakes/fakeSmtpServer';
 import { MIGRATIONS_DIRECTORY } from '../test/support/testServer';
+import { createFakePushGateway } from './fakePushGateway';
 
 interface DevelopmentServerOptions {
   databaseUrl: string;
@@ -40,6 +41,7 @@ export async function startDevelopmentServer({
   await migrateDatabase(dependencies.pool, MIGRATIONS_DIRECTORY);
   const server = await createServer({
     ...dependencies,
+    createPushGateway: createFakePushGateway,
     ...(usesLivePlatforms ? {} : createPlatforms(configuration, dependencies.pool, FAKE_REQUEST_POLICY)),
   });
 

@@ -21,7 +21,7 @@ export function addDemoSources({ world, sleeper }: FakePlatforms) {
     };
   }
 
-  const dynasty = addSleeperLeague({ seed: 7, name: 'Sunday Syndicate', seasonCount: 5 });
+  const dynasty = addSleeperLeague({ seed: 22, name: 'Sunday Syndicate', seasonCount: 5 });
   const redraft = addSleeperLeague({
     seed: 21,
     name: 'The Office League',

@@ -2,9 +2,19 @@ import { CURRENT_WEEK } from '../../test/fakes/generator/nflCalendar';
 import type { DevelopmentServer } from '../developmentServer';
 import { importDemoLeagues, type DemoLeagues } from './demoLeagues';
 import { addDemoSources, type DemoSources } from './demoSources';
+import { createGameControls } from './gameControls';
+import { seedChat } from './seedChat';
+import { seedFeed } from './seedFeed';
+import { seedPickem } from './seedPickem';
+import { seedVault } from './seedVault';
 
 /** Each feature adds its content once, in this order, after the demo leagues are imported. */
-const CONTENT_SEEDERS: ((leagues: DemoLeagues) => Promise<void>)[] = [];
+const CONTENT_SEEDERS: ((leagues: DemoLeagues) => Promise<void>)[] = [
+  seedVault,
+  seedFeed,
+  seedChat,
+  seedPickem,
+];
 
 /** A button on the preview page. `run` resolves with a sentence that says what happened. */
 export interface DemoControl {
@@ -39,6 +49,6 @@ export async function prepareDemo(server: DevelopmentServer) {
     leagues = await importDemoLeagues(server, sources);
     for (const seedContent of CONTENT_SEEDERS) await seedContent(leagues);
   }
-  const controls: DemoControl[] = [];
+  const controls = createGameControls(server, sources);
   return { sources, leagues, controls, linkHints: sources.linkHints };
 }

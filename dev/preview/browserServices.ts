@@ -1,4 +1,5 @@
 import type { DeviceServices, KeyValueStorage } from '../../mobile/src/services/deviceServices';
+import { browserImagePicker } from './browserImagePicker';
 
 const TOKEN_KEY = 'token';
 
@@ -31,6 +32,8 @@ export function createBrowserServices(): DeviceServices {
       deleteToken: () => storage.removeMany([TOKEN_KEY]),
     },
     network: { watchConnection },
+    imagePicker: browserImagePicker,
+    permissions: { async requestNotifications() {} },
     haptics: { playEffect() {} },
     sharing: {
       shareText: async text => alert(`A phone would share:\n\n${text}`),

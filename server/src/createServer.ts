@@ -26,9 +26,11 @@ export async function createServer(dependencies: ServerDependencies): Promise<Ru
   // Every platform request in flight listens to this signal.
   setMaxListeners(Infinity, shutdown.signal);
 
+  const realtime = createRealtime(httpServer, dependencies);
   const context: Context = {
     ...dependencies,
-    realtime: createRealtime(httpServer, dependencies),
+    realtime,
+    pushGateway: dependencies.createPushGateway({ ...dependencies, realtime }),
     rateLimiter: createRateLimiter(pool),
     recalculationSteps: FEATURES.flatMap(feature => feature.recalculateLeague ?? []),
     shutdownSignal: shutdown.signal,
@@ -54,7 +56,7 @@ export async function createServer(dependencies: ServerDependencies): Promise<Ru
     routers,
     async stop() {
       shutdown.abort();
-      await context.realtime.close();
+      await realtime.close();
       await jobs.stop();
     },
   };

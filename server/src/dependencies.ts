@@ -3,6 +3,7 @@ import { systemClock } from './clock';
 import type { Configuration } from './configuration';
 import type { ServerDependencies } from './context';
 import { connectToDatabase } from './database/pool';
+import { createSocketPushGateway } from './features/notifications/socketPushGateway';
 import { createJobQueue } from './jobs/jobQueue';
 import { createSmtpMailer } from './mailer';
 import { createPlatforms } from './platforms';
@@ -20,6 +21,7 @@ export async function createDependencies(
     clock: systemClock,
     mailer: createSmtpMailer(configuration.SMTP_URL, configuration.MAIL_FROM),
     jobs: createJobQueue(pool, logger),
+    createPushGateway: createSocketPushGateway,
     ...createPlatforms(configuration, pool),
   };
 }

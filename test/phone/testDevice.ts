@@ -1,5 +1,6 @@
 import type { Session } from '@rafters/contracts/auth';
 import type { DeviceServices, KeyValueStorage } from '../../mobile/src/services/deviceServices';
+import { createTestImagePicker } from './testImagePicker';
 
 export type TestDevice = ReturnType<typeof createTestDevice>;
 
@@ -19,6 +20,7 @@ export function createTestDevice(session?: Session) {
   const storedValues = new Map(session ? [['user:v1', JSON.stringify(session.user)]] : []);
   const connectionListeners = new Set<(isConnected: boolean) => void>();
   const sharedTexts: string[] = [];
+  const imagePicker = createTestImagePicker();
   let token = session?.token ?? null;
   let isConnected = true;
 
@@ -36,6 +38,8 @@ export function createTestDevice(session?: Session) {
         return () => connectionListeners.delete(listener);
       },
     },
+    imagePicker,
+    permissions: { requestNotifications: jest.fn(async () => {}) },
     haptics: { playEffect() {} },
     sharing: {
       shareText: async text => void sharedTexts.push(text),
@@ -47,6 +51,7 @@ export function createTestDevice(session?: Session) {
     services,
     storedValues,
     sharedTexts,
+    imagePicker,
     setConnected(newIsConnected: boolean) {
       isConnected = newIsConnected;
       connectionListeners.forEach(listener => listener(isConnected));

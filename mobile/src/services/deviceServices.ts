@@ -1,5 +1,6 @@
 import type { AsyncStorage } from '@react-native-async-storage/async-storage';
 import type { View } from 'react-native';
+import type { ImagePicker } from './imagePicker';
 
 export type Unsubscribe = () => void;
 
@@ -32,6 +33,11 @@ export interface Sharing {
   shareView(view: View, text: string): Promise<void>;
 }
 
+export interface Permissions {
+  /** The system asks the user only the first time. */
+  requestNotifications(): Promise<void>;
+}
+
 /** Everything that the app needs from the phone. The entry point passes it to `App`. */
 export interface DeviceServices {
   storage: KeyValueStorage;
@@ -39,4 +45,6 @@ export interface DeviceServices {
   network: NetworkStatus;
   haptics: Haptics;
   sharing: Sharing;
+  imagePicker: ImagePicker;
+  permissions: Permissions;
 }

@@ -1,11 +1,25 @@
 import type { Feature } from '../feature';
 import { authFeature } from './auth';
+import { chatFeature } from './chat';
+import { feedFeature } from './feed';
+import { imagesFeature } from './images';
 import { leaguesFeature } from './leagues';
 import { linkingFeature } from './linking';
+import { managersFeature } from './managers';
 import { matchupsFeature } from './matchups';
+import { moderationFeature } from './moderation';
+import { notificationsFeature } from './notifications';
+import { pickemFeature } from './pickem';
+import { playersFeature } from './players';
+import { purchasesFeature } from './purchases';
 import { rankingsFeature } from './rankings';
+import { scheduleFeature } from './schedule';
+import { socialLoginFeature } from './socialLogin';
 import { stintsFeature } from './stints';
 import { syncFeature } from './sync';
+import { tradesFeature } from './trades';
+import { valuesFeature } from './values';
+import { vaultFeature } from './vault';
 
 /** A feature's `recalculateLeague` may read what the features before it have stored. */
 export const FEATURES: Feature[] = [
@@ -16,4 +30,18 @@ export const FEATURES: Feature[] = [
   matchupsFeature,
   stintsFeature,
   rankingsFeature,
+  playersFeature,
+  valuesFeature,
+  tradesFeature,
+  managersFeature,
+  imagesFeature,
+  notificationsFeature,
+  moderationFeature,
+  feedFeature,
+  chatFeature,
+  scheduleFeature,
+  pickemFeature,
+  vaultFeature,
+  socialLoginFeature,
+  purchasesFeature,
 ];

@@ -21,7 +21,7 @@ export function ClaimTeamScreen({
   route,
 }: StaticScreenProps<{ leagueId: string; importedSeasonCount?: number }>): ReactElement {
   const { leagueId, importedSeasonCount } = route.params;
-  const { haptics } = useServices();
+  const { haptics, permissions } = useServices();
   const openLeague = useOpenLeague();
   const query = useListTeamsQuery({ leagueId });
   const refreshControl = useRefreshControl(query);
@@ -38,7 +38,9 @@ export function ClaimTeamScreen({
     if (!claimableTeam) return;
     const { error } = await claimTeam({ leagueId, teamId: claimableTeam.id });
     haptics.playEffect(error ? 'error' : 'success');
-    if (!error) openLeague('LeagueHome', { leagueId });
+    if (error) return;
+    openLeague('LeagueHome', { leagueId });
+    await permissions.requestNotifications();
   }
 
   const footer = (

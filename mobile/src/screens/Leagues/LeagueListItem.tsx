@@ -16,6 +16,7 @@ import { SyncStatus } from '../../components/Text/SyncStatus';
 import { getEntryScreenName } from '../../navigation/useOpenLeague';
 import { formatOrdinal, formatRecord, NO_VALUE } from '../../utils/formatNumber';
 import { joinDetails } from '../../utils/formatText';
+import { PendingPicksBanner } from '../Pickem/PendingPicksBanner';
 
 function listTeamStats(team: OwnTeamSummary): Stat[] {
   const hasResults = team.powerRank !== null;
@@ -53,6 +54,7 @@ export function LeagueListItem({
           <Icon icon={ChevronRight} />
         </View>
         {league.ownTeam && <StatColumns stats={listTeamStats(league.ownTeam)} />}
+        <PendingPicksBanner league={league} />
         {canClaimTeam && <Banner tone="highlight" icon={Shirt} message="Claim your team to join in" />}
         {league.syncError !== null && league.role !== 'guest' && (
           <Banner tone="negative" message={league.syncError} />

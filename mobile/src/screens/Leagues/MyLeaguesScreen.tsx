@@ -13,6 +13,7 @@ import { useRefreshControl } from '../../components/Layout/useRefreshControl';
 import { SkeletonCards } from '../../components/Skeleton/Skeleton';
 import { AppText } from '../../components/Text/AppText';
 import { useListLeaguesQuery } from '../../store/api/leaguesApi';
+import { NotificationsButton } from '../Notifications/NotificationsButton';
 import { LeagueListItem } from './LeagueListItem';
 import { NoLeagues } from './NoLeagues';
 
@@ -27,6 +28,7 @@ export function MyLeaguesScreen(): ReactElement {
       <AppText role="heading" variant="title" numberOfLines={1} className="flex-1">
         My Leagues
       </AppText>
+      <NotificationsButton />
       <IconButton icon={Settings} label="Settings" onPress={() => navigation.navigate('Settings', {})} />
     </View>
   );

@@ -3,8 +3,8 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import { range } from 'es-toolkit';
 import Shirt from 'lucide-react-native/icons/shirt';
 import { Fragment, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { Avatar } from '../../components/Avatar/Avatar';
+import { Touchable } from '../../components/Button/Touchable';
 import { EmptyState } from '../../components/Feedback/EmptyState';
 import { QueryView } from '../../components/Feedback/QueryView';
 import { SummaryCard } from '../../components/Layout/Card';
@@ -13,6 +13,7 @@ import { Screen } from '../../components/Layout/Screen';
 import { ScrollContent } from '../../components/Layout/ScrollContent';
 import { useRefreshControl } from '../../components/Layout/useRefreshControl';
 import { AppText } from '../../components/Text/AppText';
+import { useLeagueLinks } from '../../navigation/useLeagueLinks';
 import { useGetMatchupQuery } from '../../store/api/rankingsApi';
 import { formatNumber } from '../../utils/formatNumber';
 import { joinDetails } from '../../utils/formatText';
@@ -20,7 +21,7 @@ import { LineupCard } from './LineupCard';
 import { listLineupPairs } from './lineupPairs';
 import { describeMatchupStatus, listMatchupSides } from './matchupSides';
 
-function Lineups({ matchup }: { matchup: MatchupDetail }): ReactNode {
+function Lineups({ leagueId, matchup }: { leagueId: string; matchup: MatchupDetail }): ReactNode {
   if (matchup.lineupEntries.length === 0) {
     return matchup.result ? (
       <EmptyState
@@ -37,8 +38,16 @@ function Lineups({ matchup }: { matchup: MatchupDetail }): ReactNode {
     const weekName = matchup.weekCount > 1 && `Week ${week}`;
     return (
       <Fragment key={week}>
-        <LineupCard title={joinDetails(weekName, 'Starters')} pairs={listLineupPairs(matchup, week, true)} />
-        <LineupCard title={joinDetails(weekName, 'Bench')} pairs={listLineupPairs(matchup, week, false)} />
+        <LineupCard
+          leagueId={leagueId}
+          title={joinDetails(weekName, 'Starters')}
+          pairs={listLineupPairs(matchup, week, true)}
+        />
+        <LineupCard
+          leagueId={leagueId}
+          title={joinDetails(weekName, 'Bench')}
+          pairs={listLineupPairs(matchup, week, false)}
+        />
       </Fragment>
     );
   });
@@ -50,6 +59,7 @@ export function MatchupScreen({
   const { leagueId } = route.params;
   const query = useGetMatchupQuery(route.params);
   const refreshControl = useRefreshControl(query, leagueId);
+  const { openManager } = useLeagueLinks(leagueId);
   const { currentData } = query;
 
   return (
@@ -69,7 +79,11 @@ export function MatchupScreen({
           <ScrollContent refreshControl={refreshControl}>
             <SummaryCard className="flex-row">
               {listMatchupSides(matchup).map(({ team, points, isWinner }) => (
-                <View key={team.teamId} className="flex-1 items-center gap-1">
+                <Touchable
+                  key={team.teamId}
+                  onPress={() => openManager(team.managerId)}
+                  className="flex-1 items-center gap-1"
+                >
                   <Avatar subject={team} size={52} />
                   <AppText variant="row" numberOfLines={1} className="max-w-full pt-1">
                     {team.name}
@@ -82,10 +96,10 @@ export function MatchupScreen({
                       Winner
                     </AppText>
                   )}
-                </View>
+                </Touchable>
               ))}
             </SummaryCard>
-            <Lineups matchup={matchup} />
+            <Lineups leagueId={leagueId} matchup={matchup} />
           </ScrollContent>
         )}
       </QueryView>

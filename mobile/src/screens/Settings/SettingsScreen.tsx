@@ -5,6 +5,7 @@ import { Header } from '../../components/Layout/Header';
 import { Screen } from '../../components/Layout/Screen';
 import { ScrollContent } from '../../components/Layout/ScrollContent';
 import { SectionLabel } from '../../components/Text/SectionLabel';
+import { NotificationSettings } from '../Notifications/NotificationSettings';
 import { AppearanceSection } from './AppearanceSection';
 import { SignOutRow } from './SignOutRow';
 
@@ -12,6 +13,7 @@ export function SettingsScreen(_props: StaticScreenProps<{ leagueId?: string }>)
   return (
     <Screen header={<Header title="Settings" />}>
       <ScrollContent>
+        <NotificationSettings />
         <AppearanceSection />
         <SectionLabel>Account</SectionLabel>
         <ListCard>

@@ -2,6 +2,8 @@ import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
 import type { DeviceServices } from '../deviceServices';
 import { nativeHaptics } from './haptics';
+import { nativeImagePicker } from './imagePicker';
+import { nativePermissions } from './permissions';
 import { nativeSharing } from './sharing';
 import { keychainTokenStorage } from './tokenStorage';
 
@@ -17,5 +19,7 @@ export function createNativeServices(): DeviceServices {
     },
     haptics: nativeHaptics,
     sharing: nativeSharing,
+    imagePicker: nativeImagePicker,
+    permissions: nativePermissions,
   };
 }

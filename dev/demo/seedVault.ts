@@ -1,0 +1,3 @@
+import type { DemoLeagues } from './demoLeagues';
+
+export async function seedVault(_leagues: DemoLeagues) {}

@@ -1,0 +1,1 @@
+export { createSocketPushGateway as createFakePushGateway } from '../server/src/features/notifications/socketPushGateway';

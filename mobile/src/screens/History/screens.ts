@@ -1,0 +1,3 @@
+import { MatchManagersScreen } from './MatchManagersScreen';
+
+export const HISTORY_SCREENS = { MatchManagers: MatchManagersScreen };

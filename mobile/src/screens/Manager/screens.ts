@@ -1,0 +1,3 @@
+import { ManagerScreen } from './ManagerScreen';
+
+export const MANAGER_SCREENS = { Manager: ManagerScreen };

@@ -1,0 +1,3 @@
+export function PurchasesScreen(): null {
+  return null;
+}

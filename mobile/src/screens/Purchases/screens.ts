@@ -1,0 +1,3 @@
+import { PurchasesScreen } from './PurchasesScreen';
+
+export const PURCHASES_SCREENS = { Purchases: PurchasesScreen };

@@ -1,0 +1,3 @@
+import { PlayerCareerScreen } from './PlayerCareerScreen';
+
+export const STATS_SCREENS = { PlayerCareer: PlayerCareerScreen };

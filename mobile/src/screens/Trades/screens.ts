@@ -1,0 +1,3 @@
+import { TradeDetailScreen } from './TradeDetailScreen';
+
+export const TRADES_SCREENS = { TradeDetail: TradeDetailScreen };

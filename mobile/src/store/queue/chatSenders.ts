@@ -1,0 +1,3 @@
+import type { WriteSender } from './queue';
+
+export const CHAT_SENDERS: WriteSender<unknown>[] = [];

@@ -1,0 +1,3 @@
+import type { PushGatewayFactory } from './pushGateway';
+
+export const createSocketPushGateway: PushGatewayFactory = () => ({});
