@@ -22,6 +22,12 @@ function watchConnection(listener: (isConnected: boolean) => void) {
   return () => subscription.abort();
 }
 
+async function downloadJsonFile(fileName: string, content: unknown) {
+  const href = URL.createObjectURL(new Blob([JSON.stringify(content)], { type: 'application/json' }));
+  Object.assign(document.createElement('a'), { href, download: fileName }).click();
+  URL.revokeObjectURL(href);
+}
+
 /** The browser's stand-ins for the phone. */
 export function createBrowserServices(): DeviceServices {
   return {
@@ -38,6 +44,7 @@ export function createBrowserServices(): DeviceServices {
     sharing: {
       shareText: async text => alert(`A phone would share:\n\n${text}`),
       shareView: async (_view, text) => alert(`A phone would share a picture of the card, with:\n\n${text}`),
+      shareJsonFile: downloadJsonFile,
     },
   };
 }

@@ -20,6 +20,7 @@ export function createTestDevice(session?: Session) {
   const storedValues = new Map(session ? [['user:v1', JSON.stringify(session.user)]] : []);
   const connectionListeners = new Set<(isConnected: boolean) => void>();
   const sharedTexts: string[] = [];
+  const sharedFiles: { fileName: string; content: unknown }[] = [];
   const imagePicker = createTestImagePicker();
   let token = session?.token ?? null;
   let isConnected = true;
@@ -44,6 +45,7 @@ export function createTestDevice(session?: Session) {
     sharing: {
       shareText: async text => void sharedTexts.push(text),
       shareView: async (_view, text) => void sharedTexts.push(text),
+      shareJsonFile: async (fileName, content) => void sharedFiles.push({ fileName, content }),
     },
   };
 
@@ -51,6 +53,7 @@ export function createTestDevice(session?: Session) {
     services,
     storedValues,
     sharedTexts,
+    sharedFiles,
     imagePicker,
     setConnected(newIsConnected: boolean) {
       isConnected = newIsConnected;

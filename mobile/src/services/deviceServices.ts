@@ -26,11 +26,13 @@ export interface Haptics {
   playEffect(effect: HapticEffect): void;
 }
 
-/** Both functions resolve when the user cancels. */
+/** Each function resolves when the user cancels. */
 export interface Sharing {
   shareText(text: string): Promise<void>;
   /** Shares a picture of `view`, with `text` as its caption. */
   shareView(view: View, text: string): Promise<void>;
+  /** Shares `content`, serialized as JSON. `fileName` includes the extension and no path separator. */
+  shareJsonFile(fileName: string, content: unknown): Promise<void>;
 }
 
 export interface Permissions {
