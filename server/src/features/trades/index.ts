@@ -1,3 +1,4 @@
 import type { Feature } from '../../feature';
+import { registerRoutes } from './routes';
 
-export const tradesFeature: Feature = {};
+export const tradesFeature: Feature = { registerRoutes };
