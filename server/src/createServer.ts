@@ -56,8 +56,8 @@ export async function createServer(dependencies: ServerDependencies): Promise<Ru
     routers,
     async stop() {
       shutdown.abort();
-      await realtime.close();
       await jobs.stop();
+      await realtime.close();
     },
   };
 }

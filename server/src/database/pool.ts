@@ -16,11 +16,10 @@ function createTypeParsers(): pg.CustomTypesConfig {
   return types;
 }
 
-/** Opens a pool and checks that the database responds. The error is one line, without the password. */
-export async function connectToDatabase(databaseUrl: string, logger: Logger): Promise<pg.Pool> {
+export function createPool(databaseUrl: string, logger: Logger, size: number): pg.Pool {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
-    max: POOL_SIZE,
+    max: size,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     types: createTypeParsers(),
   });
@@ -29,7 +28,12 @@ export async function connectToDatabase(databaseUrl: string, logger: Logger): Pr
     logger.warn(`Lost a database connection: ${error.message}`);
   pool.on('error', logLostConnection);
   pool.on('connect', client => client.on('error', logLostConnection));
+  return pool;
+}
 
+/** Opens the main pool and checks that the database responds. The error is one line, without the password. */
+export async function connectToDatabase(databaseUrl: string, logger: Logger): Promise<pg.Pool> {
+  const pool = createPool(databaseUrl, logger, POOL_SIZE);
   try {
     await pool.query('SELECT 1');
     return pool;

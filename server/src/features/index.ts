@@ -5,8 +5,10 @@ import { feedFeature } from './feed';
 import { imagesFeature } from './images';
 import { leaguesFeature } from './leagues';
 import { linkingFeature } from './linking';
+import { managerHistoryFeature } from './managerHistory';
 import { managersFeature } from './managers';
 import { matchupsFeature } from './matchups';
+import { membersFeature } from './members';
 import { moderationFeature } from './moderation';
 import { notificationsFeature } from './notifications';
 import { pickemFeature } from './pickem';
@@ -25,6 +27,8 @@ import { vaultFeature } from './vault';
 export const FEATURES: Feature[] = [
   authFeature,
   leaguesFeature,
+  membersFeature,
+  managerHistoryFeature,
   linkingFeature,
   syncFeature,
   matchupsFeature,

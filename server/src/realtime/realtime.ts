@@ -6,6 +6,7 @@ import type { ServerDependencies } from '../context';
 import { authenticateToken } from '../features/auth/sessions';
 import { listMemberLeagueIds } from '../features/leagues/access';
 import { toApiError } from '../http/errorHandler';
+import { createAdapterPool } from './adapterPool';
 import { createEventDispatcher, type ClientEventHandler } from './eventDispatcher';
 
 const MAX_PAYLOAD_BYTES = 100_000;
@@ -45,7 +46,7 @@ const getUserRoom = (userId: string): string => `user:${userId}`;
 const getSessionRoom = (sessionId: string): string => `session:${sessionId}`;
 
 export function createRealtime(httpServer: http.Server, dependencies: ServerDependencies): Realtime {
-  const { pool, logger } = dependencies;
+  const { configuration, pool, logger } = dependencies;
   const dispatcher = createEventDispatcher(dependencies);
   // Long polling would need sticky sessions between instances.
   const io = new Server(httpServer, {
@@ -53,8 +54,14 @@ export function createRealtime(httpServer: http.Server, dependencies: ServerDepe
     serveClient: false,
     maxHttpBufferSize: MAX_PAYLOAD_BYTES,
   });
+  // Phones fetch what they missed when they reconnect.
+  const adapterPool = createAdapterPool(configuration.DATABASE_URL, logger, () =>
+    io.local.disconnectSockets(true),
+  );
   io.adapter(
-    createAdapter(pool, { errorHandler: error => logger.warn({ err: error }, 'Socket adapter error') }),
+    createAdapter(adapterPool, {
+      errorHandler: error => logger.warn({ err: error }, 'Socket adapter error'),
+    }),
   );
 
   io.use(async (socket: UserSocket, next) => {
@@ -94,6 +101,9 @@ export function createRealtime(httpServer: http.Server, dependencies: ServerDepe
       io.in(getUserRoom(userId)).socketsLeave(getLeagueRoom(leagueId)),
     disconnectSession: sessionId => io.in(getSessionRoom(sessionId)).disconnectSockets(true),
     disconnectUser: userId => io.in(getUserRoom(userId)).disconnectSockets(true),
-    close: () => io.close(),
+    async close() {
+      await io.close();
+      await adapterPool.end();
+    },
   };
 }

@@ -46,6 +46,16 @@ export function resolveManagers(
   });
 }
 
+/** Sets `teams.manager_id` according to the commissioner's merges and assignments. */
+export async function applyManagerEdits(database: Database, seasonIds: string[]): Promise<void> {
+  await executeStatement(
+    database,
+    `UPDATE teams SET manager_id = resolve_manager_id(coalesce(assigned_manager_id, platform_manager_id))
+     WHERE season_id = ANY($1)`,
+    [seasonIds],
+  );
+}
+
 /** Copies each manager's years, and the name and picture of their newest team, to the `managers` table. */
 export async function refreshManagers(database: Database, leagueId: string): Promise<void> {
   await executeStatement(

@@ -5,6 +5,7 @@ import { executeStatement, queryRow, queryRows } from '../../database/query';
 import type { SeasonData, TeamData } from '../../platforms/seasonData';
 import { calculateStandings } from '../rankings/standings';
 import type { ImportTarget } from './importSeason';
+import { applyManagerEdits } from './managers';
 import type { SeasonIds } from './seasonIds';
 
 const SETTING_NAMES = [
@@ -56,12 +57,14 @@ export async function storeTeams(
     seasonId,
     externalTeamId: team.id,
     managerId: managerIds.get(team.id),
+    platformManagerId: managerIds.get(team.id),
     ownerName: team.owner?.name ?? null,
     standingRank,
     ...pick(team, ['name', 'avatarUrl', 'division']),
     ...record,
   }));
   await upsertRows(transaction, 'teams', ['season_id', 'external_team_id'], rows);
+  await applyManagerEdits(transaction, [seasonId]);
 
   const teams = await queryRows<{ id: string; externalTeamId: string }>(
     transaction,

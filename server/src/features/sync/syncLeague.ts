@@ -8,6 +8,11 @@ import { syncConnection } from './syncConnection';
 import { describeFailure, summarizeSync, type SyncOutcome } from './syncOutcome';
 import { finishSync, isSyncing } from './syncStateQueries';
 
+/** The advisory lock that everything that rewrites a league's history holds. */
+export function getSyncLockName(leagueId: string): string {
+  return `sync:${leagueId}`;
+}
+
 async function importAndRecalculate(context: Context, leagueId: string): Promise<SyncOutcome> {
   try {
     await refreshCatalogue(context);
@@ -24,7 +29,7 @@ async function importAndRecalculate(context: Context, leagueId: string): Promise
 /** Runs the sync of a league in the state `syncing`. An interrupted sync keeps that state, and `resumeSyncsJob` requeues it. */
 export async function syncLeague(context: Context, leagueId: string): Promise<void> {
   const { pool, clock, realtime, shutdownSignal } = context;
-  const wasUnlocked = await runIfUnlocked(pool, `sync:${leagueId}`, async () => {
+  const wasUnlocked = await runIfUnlocked(pool, getSyncLockName(leagueId), async () => {
     if (!(await isSyncing(pool, leagueId))) return;
     const outcome = await importAndRecalculate(context, leagueId);
     if (shutdownSignal.aborted) return;
