@@ -1,3 +1,4 @@
 import type { Feature } from '../../feature';
+import { registerRoutes } from './routes';
 
-export const moderationFeature: Feature = {};
+export const moderationFeature: Feature = { registerRoutes };

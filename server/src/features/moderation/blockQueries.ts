@@ -1,0 +1,38 @@
+import type { BlockedUser } from '@rafters/contracts/moderation';
+import { executeStatement, queryColumn, queryRows, type Database } from '../../database/query';
+
+/** Returns the users that `blockerId` has blocked, newest first. */
+export function listBlockedUsers(database: Database, blockerId: string): Promise<BlockedUser[]> {
+  return queryRows(
+    database,
+    `SELECT users.id AS user_id, display_name, avatar_url, user_blocks.created_at AS blocked_at
+     FROM user_blocks JOIN users ON users.id = blocked_id
+     WHERE blocker_id = $1 ORDER BY blocked_at DESC, user_id`,
+    [blockerId],
+  );
+}
+
+/** Returns the ids of the users who have blocked `blockedId`. */
+export function listBlockerIds(database: Database, blockedId: string): Promise<string[]> {
+  return queryColumn(database, 'SELECT blocker_id FROM user_blocks WHERE blocked_id = $1', [blockedId]);
+}
+
+export async function insertBlock(
+  database: Database,
+  blockerId: string,
+  blockedId: string,
+  now: Date,
+): Promise<void> {
+  await executeStatement(
+    database,
+    'INSERT INTO user_blocks (blocker_id, blocked_id, created_at) VALUES ($1, $2, $3) ON CONFLICT DO NOTHING',
+    [blockerId, blockedId, now],
+  );
+}
+
+export async function deleteBlock(database: Database, blockerId: string, blockedId: string): Promise<void> {
+  await executeStatement(database, 'DELETE FROM user_blocks WHERE blocker_id = $1 AND blocked_id = $2', [
+    blockerId,
+    blockedId,
+  ]);
+}

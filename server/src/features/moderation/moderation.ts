@@ -1,0 +1,33 @@
+import type { ReportRequest } from '@rafters/contracts/moderation';
+import type { Context } from '../../context';
+import { ApiError, createNotFoundError, requireFound } from '../../http/apiError';
+import type { LeagueAccess } from '../leagues/access';
+import { insertBlock } from './blockQueries';
+import { findContentAuthorId, insertReport, isMemberOrAuthor } from './reportQueries';
+
+/** Reports content to the commissioner. Repeating a report succeeds and changes nothing. */
+export async function reportContent(
+  context: Context,
+  access: LeagueAccess,
+  request: ReportRequest,
+): Promise<void> {
+  const { pool, clock } = context;
+  const authorId = requireFound(
+    await findContentAuthorId(pool, access.leagueId, request),
+    request.contentType,
+  );
+  if (authorId === access.userId)
+    throw new ApiError(409, 'own_content', `You can't report your own ${request.contentType}.`);
+  await insertReport(pool, access, { ...request, authorId }, clock.getNow());
+}
+
+/** Blocks a user whom the blocker knows from this league. The block holds in every league. */
+export async function blockUser(
+  { pool, clock }: Context,
+  { leagueId, userId }: LeagueAccess,
+  blockedId: string,
+): Promise<void> {
+  if (blockedId === userId) throw new ApiError(409, 'own_account', "You can't block yourself.");
+  if (!(await isMemberOrAuthor(pool, leagueId, blockedId))) throw createNotFoundError('member');
+  await insertBlock(pool, userId, blockedId, clock.getNow());
+}

@@ -1,0 +1,40 @@
+import { reportRequestSchema } from '@rafters/contracts/moderation';
+import type { Context } from '../../context';
+import type { Routers } from '../../feature';
+import { requireCommissioner } from '../../http/authorization';
+import { parseId, parseInput } from '../../http/input';
+import { deleteBlock, listBlockedUsers } from './blockQueries';
+import { blockUser, reportContent } from './moderation';
+import { deleteReports, listReportedContent } from './reportQueries';
+
+export function registerRoutes(routers: Routers, context: Context): void {
+  const { pool } = context;
+
+  routers.member.post('/reports', async (request, response) => {
+    await reportContent(context, response.locals.access, parseInput(reportRequestSchema, request.body));
+    response.sendStatus(204);
+  });
+
+  routers.member.get('/reports', requireCommissioner, async (_request, response) => {
+    response.json({ items: await listReportedContent(pool, response.locals.access.leagueId) });
+  });
+
+  routers.member.delete('/reports/:contentId', requireCommissioner, async (request, response) => {
+    await deleteReports(pool, response.locals.access.leagueId, parseId(request.params.contentId, 'report'));
+    response.sendStatus(204);
+  });
+
+  routers.member.put('/blocks/:userId', async (request, response) => {
+    await blockUser(context, response.locals.access, parseId(request.params.userId, 'member'));
+    response.sendStatus(204);
+  });
+
+  routers.user.get('/me/blocks', async (_request, response) => {
+    response.json({ items: await listBlockedUsers(pool, response.locals.user.id) });
+  });
+
+  routers.user.delete('/me/blocks/:userId', async (request, response) => {
+    await deleteBlock(pool, response.locals.user.id, parseId(request.params.userId, 'member'));
+    response.sendStatus(204);
+  });
+}
