@@ -1,5 +1,6 @@
 import { combineSlices } from '@reduxjs/toolkit';
 import { api } from './api/api';
+import { draftsSlice } from './slices/draftsSlice';
 import { networkSlice } from './slices/networkSlice';
 import { preferencesSlice } from './slices/preferencesSlice';
 import { queueSlice } from './slices/queueSlice';
@@ -8,6 +9,7 @@ import { toastSlice } from './slices/toastSlice';
 
 export const rootReducer = combineSlices(
   api,
+  draftsSlice,
   networkSlice,
   preferencesSlice,
   queueSlice,

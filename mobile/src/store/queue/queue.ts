@@ -1,3 +1,4 @@
+import type { ImageSource } from '@rafters/contracts/images';
 import { nanoid, type UnknownAction } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
 import { useAppSelector } from '../hooks';
@@ -41,6 +42,7 @@ export function enqueueWrite<Payload>(
   { kind }: WriteSender<Payload>,
   leagueId: string,
   payload: Payload,
+  image: ImageSource | null = null,
 ): AppThunk<Promise<void>> {
   return changeQueue(
     writeQueued({
@@ -48,6 +50,7 @@ export function enqueueWrite<Payload>(
       leagueId,
       kind,
       payload,
+      image,
       createdAt: new Date().toISOString(),
       refusal: null,
     }),

@@ -1,4 +1,5 @@
 import type { ApiErrorDetail } from '@rafters/contracts/http';
+import type { ImageSource } from '@rafters/contracts/images';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { sessionEnded } from './sessionSlice';
 
@@ -9,6 +10,8 @@ export interface QueuedWrite<Payload = unknown> {
   /** The `kind` of the `WriteSender` that sends it. */
   kind: string;
   payload: Payload;
+  /** A picked image, which the sender uploads with `uploadImage`. */
+  image: ImageSource | null;
   createdAt: string;
   /** Why the server refused it. A refused write stays until the user retries or discards it. */
   refusal: ApiErrorDetail | null;

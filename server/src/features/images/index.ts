@@ -1,3 +1,5 @@
 import type { Feature } from '../../feature';
+import { deleteUnattachedImagesJob } from './cleanupJob';
+import { registerRoutes } from './routes';
 
-export const imagesFeature: Feature = {};
+export const imagesFeature: Feature = { registerRoutes, jobs: [deleteUnattachedImagesJob] };
