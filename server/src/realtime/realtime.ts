@@ -27,6 +27,7 @@ export interface Realtime {
     excludedUserIds?: string[],
   ): void;
   emitToUser<Payload>(userId: string, event: ServerEvent<Payload>, payload: Payload): void;
+  emitToUsers<Payload>(userIds: string[], event: ServerEvent<Payload>, payload: Payload): void;
   /** Calls `handler` with each valid `event` from a member of the payload's league, and acknowledges its result. */
   handleEvent<Payload extends { leagueId: string }, Result>(
     event: ClientEvent<Payload, Result>,
@@ -94,6 +95,10 @@ export function createRealtime(httpServer: http.Server, dependencies: ServerDepe
     },
     emitToUser(userId, event, payload) {
       io.to(getUserRoom(userId)).emit(event.name, payload);
+    },
+    emitToUsers(userIds, event, payload) {
+      // Without a room, socket.io would send to everyone.
+      if (userIds.length > 0) io.to(userIds.map(getUserRoom)).emit(event.name, payload);
     },
     addUserToLeagueRoom: (userId, leagueId) =>
       io.in(getUserRoom(userId)).socketsJoin(getLeagueRoom(leagueId)),
