@@ -1,4 +1,5 @@
-import type { TradeResults } from './trades';
+import type { ManagerSummary, SeasonStatus, WinLossRecord } from './leagues';
+import type { RosterAsset, TradeResults } from './trades';
 
 /** One trade, seen from one manager's side. */
 export interface LedgerEntry {
@@ -9,4 +10,31 @@ export interface LedgerEntry {
   partnerNames: string[];
   isGradedAtTrade: boolean;
   results: TradeResults;
+}
+
+/** The figures cover finalised regular-season weeks. */
+export interface ManagerSeason extends WinLossRecord {
+  year: number;
+  status: SeasonStatus;
+  teamName: string;
+  teamCount: number;
+  /** The finish after the playoffs where it is known, otherwise the rank in the standings. */
+  rank: number;
+  /** Head-to-head wins above the all-play expectation; null before the first result. */
+  luck: number | null;
+  /** Both are 0 if no week has a recorded bench, and in best ball. */
+  lineupPoints: number;
+  bestLineupPoints: number;
+}
+
+export interface ManagerProfile extends ManagerSummary {
+  ownerName: string | null;
+  /** Oldest first, including seasons that the commissioner typed in. */
+  titleYears: number[];
+  /** Newest first. */
+  seasons: ManagerSeason[];
+  /** Null if the manager has no team in the newest season. */
+  roster: RosterAsset[] | null;
+  /** The largest net value now first. */
+  ledger: LedgerEntry[];
 }

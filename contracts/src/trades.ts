@@ -80,6 +80,8 @@ export interface TradeSummary {
   week: number;
   isOffseason: boolean;
   executedAt: string;
+  /** True for a finished redraft season, whose trades matter only for the points that they brought. */
+  haveRostersReset: boolean;
   /** Two or more, the largest net value now first. */
   sides: TradeSide[];
 }

@@ -1,4 +1,10 @@
 import type { Feature } from '../../feature';
+import { gradeLeagueTrades } from './grading';
 import { registerRoutes } from './routes';
 
-export const tradesFeature: Feature = { registerRoutes };
+export const tradesFeature: Feature = {
+  registerRoutes,
+  async recalculateLeague(context, { leagueId, changedSeasonIds }) {
+    if (changedSeasonIds.length > 0) await gradeLeagueTrades(context, leagueId);
+  },
+};
