@@ -38,7 +38,13 @@ test('keeps every boundary exact at any scale, also for fractional points', () =
   fc.assert(
     fc.property(fc.integer({ min: 1, max: 1_000_000 }), hundredths => {
       const unit = hundredths / 100;
-      const grades = [[10, 7], [10, 8], [10, 9], [9, 10], [8, 10]].map(([received, given]) => getGrade(received * unit, given * unit));
+      const grades = [
+        [10, 7],
+        [10, 8],
+        [10, 9],
+        [9, 10],
+        [8, 10],
+      ].map(([received, given]) => getGrade(received * unit, given * unit));
 
       expect(grades).toEqual(['A+', 'A', 'B', 'D', 'F']);
     }),

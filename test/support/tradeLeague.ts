@@ -10,7 +10,11 @@ import { waitForValuation } from './valuation';
 
 /** A null value stands for a missing row: no evidence at the trade, or retired now. */
 const sendPlayer = (fromTeamId, toTeamId, valueAtTrade, valueNow) => ({
-  kind: 'player', fromTeamId, toTeamId, valueAtTrade, valueNow,
+  kind: 'player',
+  fromTeamId,
+  toTeamId,
+  valueAtTrade,
+  valueNow,
 });
 const sendPick = (fromTeamId, toTeamId, round) => ({ kind: 'pick', fromTeamId, toTeamId, round });
 const sendBudget = (fromTeamId, toTeamId, amount) => ({ kind: 'budget', fromTeamId, toTeamId, amount });
@@ -63,9 +67,13 @@ export async function createTradeLeague(
 
   const tradeIds: Record<string, string> = {};
   for (const { id, name, assets } of trades) {
-    const { rows } = await pool.query('SELECT id FROM transactions WHERE league_id = $1 AND external_id = $2', [league.id, id]);
+    const { rows } = await pool.query(
+      'SELECT id FROM transactions WHERE league_id = $1 AND external_id = $2',
+      [league.id, id],
+    );
     tradeIds[name] = rows[0].id;
-    for (const asset of assets.filter(({ kind }) => kind === 'player')) await overwriteValues(pool, league.id, rows[0].id, asset);
+    for (const asset of assets.filter(({ kind }) => kind === 'player'))
+      await overwriteValues(pool, league.id, rows[0].id, asset);
   }
   await gradeLeagueTrades(context, league.id);
 
@@ -86,7 +94,10 @@ async function overwriteValues(pool, leagueId, tradeId, asset) {
   );
   const playerId = rows[0].player_id;
   await pool.query('DELETE FROM player_values WHERE league_id = $1 AND player_id = $2', [leagueId, playerId]);
-  await pool.query('DELETE FROM traded_player_values WHERE transaction_id = $1 AND player_id = $2', [tradeId, playerId]);
+  await pool.query('DELETE FROM traded_player_values WHERE transaction_id = $1 AND player_id = $2', [
+    tradeId,
+    playerId,
+  ]);
   if (asset.valueNow !== null)
     await insertRows(pool, 'player_values', [{ leagueId, playerId, value: asset.valueNow }]);
   if (asset.valueAtTrade !== null)

@@ -10,11 +10,19 @@ function searchExhaustively([slot, ...otherSlots], players) {
   if (!slot) return 0;
   const totals = players
     .filter(player => canFillSlot(player, slot))
-    .map(player => player.points + searchExhaustively(otherSlots, players.filter(other => other !== player)));
+    .map(
+      player =>
+        player.points +
+        searchExhaustively(
+          otherSlots,
+          players.filter(other => other !== player),
+        ),
+    );
   return Math.max(searchExhaustively(otherSlots, players), ...totals);
 }
 
-const createPositionsArbitrary = maxLength => fc.subarray(['QB', 'RB', 'WR', 'TE', 'LB'], { minLength: 1, maxLength });
+const createPositionsArbitrary = maxLength =>
+  fc.subarray(['QB', 'RB', 'WR', 'TE', 'LB'], { minLength: 1, maxLength });
 const slotsArbitrary = fc.array(fc.record({ positions: createPositionsArbitrary(4) }), { maxLength: 5 });
 const playersArbitrary = fc.array(
   fc.record({
@@ -62,5 +70,8 @@ test('moves a multi-position player to the position with the weaker alternative'
 });
 
 test('leaves a slot empty rather than start a negative score', () => {
-  expect(findBestLineup(createSlots('DEF'), [createPlayer('DEF', -3)])).toEqual({ starters: [null], points: 0 });
+  expect(findBestLineup(createSlots('DEF'), [createPlayer('DEF', -3)])).toEqual({
+    starters: [null],
+    points: 0,
+  });
 });

@@ -6,6 +6,7 @@ export const managersFeature: Feature = {
   registerRoutes,
   jobs: [performanceJob],
   async recalculateLeague({ jobs }, { leagueId, changedSeasonIds }) {
-    if (changedSeasonIds.length > 0) await jobs.sendJob(performanceJob, { leagueId, seasonIds: changedSeasonIds });
+    if (changedSeasonIds.length > 0)
+      await jobs.sendJob(performanceJob, { leagueId, seasonIds: changedSeasonIds });
   },
 };

@@ -22,7 +22,11 @@ export function listRegularSeasonResults(database: Database, seasonId: string): 
 }
 
 /** Returns the lineups up to `lastWeek` that have both starters and a bench on record. */
-export function listWeeklyLineups(database: Database, seasonId: string, lastWeek: number): Promise<WeeklyLineup[]> {
+export function listWeeklyLineups(
+  database: Database,
+  seasonId: string,
+  lastWeek: number,
+): Promise<WeeklyLineup[]> {
   return queryRows(
     database,
     `SELECT team_id, sum(points) FILTER (WHERE is_starter) AS starter_points,

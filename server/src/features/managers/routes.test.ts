@@ -29,7 +29,9 @@ test('gives the runner-up the second finish, whatever the standings', async () =
 test('has the current roster', async () => {
   const { roster } = await getProfile('1');
 
-  expect(roster.filter(asset => asset.kind === 'player')).toHaveLength(currentSeason.teams[0].playerIds.length);
+  expect(roster.filter(asset => asset.kind === 'player')).toHaveLength(
+    currentSeason.teams[0].playerIds.length,
+  );
 });
 
 test('measures luck against the all-play record in the rankings', async () => {
@@ -40,7 +42,9 @@ test('measures luck against the all-play record in the rankings', async () => {
 });
 
 test('measures lineup efficiency on the points of the regular season', async () => {
-  expect((await getProfile('1')).seasons[1].lineupPoints).toBeCloseTo(finishedSeason.teams[0].record.pointsFor);
+  expect((await getProfile('1')).seasons[1].lineupPoints).toBeCloseTo(
+    finishedSeason.teams[0].record.pointsFor,
+  );
 });
 
 test('finds points that were left on the bench', async () => {
@@ -52,7 +56,9 @@ test('finds points that were left on the bench', async () => {
 test('has neither luck nor lineup points before the first result', async () => {
   const unplayed = await server.createLeague({ lastFinalWeek: 0 });
 
-  const { body } = await unplayed.member.get(`${unplayed.leaguePath}/managers/${unplayed.memberTeam.managerId}`);
+  const { body } = await unplayed.member.get(
+    `${unplayed.leaguePath}/managers/${unplayed.memberTeam.managerId}`,
+  );
 
   expect(body.seasons).toMatchObject([{ luck: null, lineupPoints: 0, bestLineupPoints: 0 }]);
 });

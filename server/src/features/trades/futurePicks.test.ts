@@ -3,7 +3,12 @@ import { expect, test } from 'vitest';
 import { listFuturePicks } from './futurePicks';
 
 function listPicks(season, lastDraft, tradedPicks = []) {
-  return listFuturePicks({ year: 2026, status: 'in_season', format: 'dynasty', ...season }, lastDraft, ['a'], tradedPicks);
+  return listFuturePicks(
+    { year: 2026, status: 'in_season', format: 'dynasty', ...season },
+    lastDraft,
+    ['a'],
+    tradedPicks,
+  );
 }
 
 const listYears = picks => uniq(picks.map(pick => pick.year));
@@ -18,7 +23,9 @@ test.each([
 });
 
 test("includes this year's draft until it has been held", () => {
-  expect(listYears(listPicks({ status: 'preseason' }, { year: 2025, roundCount: 3 }))).toEqual([2026, 2027, 2028]);
+  expect(listYears(listPicks({ status: 'preseason' }, { year: 2025, roundCount: 3 }))).toEqual([
+    2026, 2027, 2028,
+  ]);
 });
 
 test('has as many rounds as the last rookie draft', () => {

@@ -18,7 +18,11 @@ test("stores each side's values and grade", async () => {
 });
 
 test('values a retired player at 0 now', async () => {
-  expect(await getSide('retiredPlayer', 'Fourth & Long')).toMatchObject({ valueAtTrade: 2600, valueNow: 0, grade: 'F' });
+  expect(await getSide('retiredPlayer', 'Fourth & Long')).toMatchObject({
+    valueAtTrade: 2600,
+    valueNow: 0,
+    grade: 'F',
+  });
 });
 
 test('keeps the grade at the time once every player has retired', async () => {
@@ -71,7 +75,7 @@ test("moves traded picks to their owner's roster", async () => {
   const { items } = (await user.get(`${leaguePath}/rosters`)).body;
   const { assets } = items.find(roster => roster.name === 'Fourth & Long');
 
-  expect(assets.filter(asset => asset.year === 2027).map(pick => `${pick.round} ${pick.originalTeamName}`)).toEqual([
-    '2 Fourth & Long', '2 Bench Mob', '3 Fourth & Long', '3 Bench Mob', '4 Fourth & Long',
-  ]);
+  expect(
+    assets.filter(asset => asset.year === 2027).map(pick => `${pick.round} ${pick.originalTeamName}`),
+  ).toEqual(['2 Fourth & Long', '2 Bench Mob', '3 Fourth & Long', '3 Bench Mob', '4 Fourth & Long']);
 });

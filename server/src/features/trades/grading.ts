@@ -50,12 +50,17 @@ async function storeTrades(transaction: PoolClient, leagueId: string, trades: Tr
   await upsertRows(transaction, 'trade_sides', ['trade_id', 'team_id'], sideRows);
 }
 
-async function storeRosters(transaction: PoolClient, leagueId: string, rosters: ValuedRoster[]): Promise<void> {
+async function storeRosters(
+  transaction: PoolClient,
+  leagueId: string,
+  rosters: ValuedRoster[],
+): Promise<void> {
   const rows = rosters.map(roster => ({ teamId: roster.teamId, leagueId, roster }));
-  await executeStatement(transaction, 'DELETE FROM valued_rosters WHERE league_id = $1 AND team_id <> ALL($2)', [
-    leagueId,
-    rows.map(row => row.teamId),
-  ]);
+  await executeStatement(
+    transaction,
+    'DELETE FROM valued_rosters WHERE league_id = $1 AND team_id <> ALL($2)',
+    [leagueId, rows.map(row => row.teamId)],
+  );
   await upsertRows(transaction, 'valued_rosters', ['team_id'], rows);
 }
 

@@ -17,7 +17,9 @@ const listItems = (testLeague, path) => listAllItems(testLeague.member, `${testL
 const listAssets = trade => trade.sides.flatMap(side => side.assets);
 
 function findExternalId(player) {
-  return server.platforms.world.players.find(({ firstName, lastName }) => `${firstName} ${lastName}` === player.name).id;
+  return server.platforms.world.players.find(
+    ({ firstName, lastName }) => `${firstName} ${lastName}` === player.name,
+  ).id;
 }
 
 function sumStarterPoints(season, player, firstWeek) {
@@ -42,7 +44,10 @@ describe.each([
     const items = await listItems(dynasty, path);
 
     expect(items.map(item => item.executedAt)).toEqual(
-      transactions.map(({ executedAt }) => executedAt.toISOString()).sort().reverse(),
+      transactions
+        .map(({ executedAt }) => executedAt.toISOString())
+        .sort()
+        .reverse(),
     );
   });
 
@@ -53,7 +58,9 @@ describe.each([
   });
 
   test('filters by manager', async () => {
-    const expectedTransactions = transactions.filter(({ assets }) => assets.some(asset => asset.toTeamId === '2'));
+    const expectedTransactions = transactions.filter(({ assets }) =>
+      assets.some(asset => asset.toTeamId === '2'),
+    );
 
     expect(await listItems(dynasty, `${path}?managerId=${dynasty.memberTeam.managerId}`)).toHaveLength(
       expectedTransactions.length,
@@ -96,7 +103,8 @@ describe('a used pick', async () => {
     const teamId = teams.find(team => team.name === pick.originalTeamName).id;
 
     expect(findExternalId(pick.player)).toBe(
-      draftPicks.find(({ round, originalTeamId }) => round === pick.round && originalTeamId === teamId).playerId,
+      draftPicks.find(({ round, originalTeamId }) => round === pick.round && originalTeamId === teamId)
+        .playerId,
     );
   });
 
@@ -108,15 +116,21 @@ describe('a used pick', async () => {
 test('counts starter points into later seasons in dynasty', async () => {
   const [, tradeSeason, nextSeason] = dynasty.source.seasons;
   const trade = (await listItems(dynasty, 'trades?year=2025'))[0];
-  const { player, pointsSince } = listAssets(trade).find(asset => asset.kind === 'player' && sumStarterPoints(nextSeason, asset.player, 1) > 0);
+  const { player, pointsSince } = listAssets(trade).find(
+    asset => asset.kind === 'player' && sumStarterPoints(nextSeason, asset.player, 1) > 0,
+  );
 
-  expect(pointsSince).toBeCloseTo(sumStarterPoints(tradeSeason, player, trade.week) + sumStarterPoints(nextSeason, player, 1));
+  expect(pointsSince).toBeCloseTo(
+    sumStarterPoints(tradeSeason, player, trade.week) + sumStarterPoints(nextSeason, player, 1),
+  );
 });
 
 test('counts starter points only to the end of the season in redraft', async () => {
   const [tradeSeason, nextSeason] = redraft.source.seasons;
   const trade = (await listItems(redraft, 'trades?year=2025'))[0];
-  const { player, pointsSince } = listAssets(trade).find(asset => asset.kind === 'player' && sumStarterPoints(nextSeason, asset.player, 1) > 0);
+  const { player, pointsSince } = listAssets(trade).find(
+    asset => asset.kind === 'player' && sumStarterPoints(nextSeason, asset.player, 1) > 0,
+  );
 
   expect(pointsSince).toBeCloseTo(sumStarterPoints(tradeSeason, player, trade.week));
 });

@@ -95,10 +95,7 @@ export function listTransfers(database: Database, leagueId: string): Promise<Tra
   );
 }
 
-export function listRosterPlayers(
-  database: Database,
-  seasonId: string,
-): Promise<RosterPlayer[]> {
+export function listRosterPlayers(database: Database, seasonId: string): Promise<RosterPlayer[]> {
   return queryRows(
     database,
     `SELECT team_id, summary AS player FROM roster_players JOIN player_summaries USING (player_id)

@@ -17,7 +17,10 @@ export interface TradeHistory {
 }
 
 /** Returns null for a league without seasons. */
-export async function loadTradeHistory(transaction: PoolClient, leagueId: string): Promise<TradeHistory | null> {
+export async function loadTradeHistory(
+  transaction: PoolClient,
+  leagueId: string,
+): Promise<TradeHistory | null> {
   const seasons = await listSeasons(transaction, leagueId);
   const newestSeason = seasons.at(-1);
   if (!newestSeason) return null;

@@ -40,7 +40,10 @@ test.each(['valueNow', 'valueAtTrade', 'pointsSince'])("a trade's deltas in %s s
 });
 
 test('grades by value now, whatever the value at the time', () => {
-  const side = gradeOwnSide([{ valueAtTrade: 100, valueNow: 4000 }], [{ valueAtTrade: 9000, valueNow: 3000 }]);
+  const side = gradeOwnSide(
+    [{ valueAtTrade: 100, valueNow: 4000 }],
+    [{ valueAtTrade: 9000, valueNow: 3000 }],
+  );
 
   expect(side).toMatchObject({ grade: 'A', isGradedAtTrade: false });
 });

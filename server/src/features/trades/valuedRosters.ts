@@ -25,7 +25,12 @@ export function valueRosters(
   const { newestSeason, currentValues } = history;
   const teams = history.teams.filter(({ seasonId }) => seasonId === newestSeason.id);
   const teamNames = new Map(teams.map(({ franchiseKey, team }) => [franchiseKey, team.name]));
-  const futurePicks = listFuturePicks(newestSeason, lastDraft, [...teamNames.keys()], listTradedPicks(history));
+  const futurePicks = listFuturePicks(
+    newestSeason,
+    lastDraft,
+    [...teamNames.keys()],
+    listTradedPicks(history),
+  );
 
   function valuePlayer({ player }: RosterPlayer): RosterAsset {
     return { id: player.playerId, kind: 'player', player, valueNow: currentValues.get(player.playerId) ?? 0 };
@@ -35,7 +40,11 @@ export function valueRosters(
     const originalTeamName = teamNames.get(originalFranchiseKey) ?? null;
     const teamIndex = teams.findIndex(team => team.franchiseKey === originalFranchiseKey);
     const pick: PickAsset = { kind: 'pick', year, round, originalTeamName, player: null };
-    return { ...pick, id: `${year}:${round}:${teamIndex}`, valueNow: getPickValueInSeason(pick, newestSeason) };
+    return {
+      ...pick,
+      id: `${year}:${round}:${teamIndex}`,
+      valueNow: getPickValueInSeason(pick, newestSeason),
+    };
   }
 
   return teams.map(({ team, franchiseKey }) => {
