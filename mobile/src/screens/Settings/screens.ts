@@ -1,3 +1,4 @@
+import { MembersScreen } from './MembersScreen';
 import { SettingsScreen } from './SettingsScreen';
 
-export const SETTINGS_SCREENS = { Settings: SettingsScreen };
+export const SETTINGS_SCREENS = { Settings: SettingsScreen, Members: MembersScreen };
