@@ -117,6 +117,8 @@ export interface League extends LeagueCard {
   seasons: SeasonSummary[];
   managers: LeagueManager[];
   members: LeagueMember[];
+  /** The members whose avatar has the Supporter's gold ring. */
+  supporterUserIds: string[];
 }
 
 export interface ClaimableTeam extends TeamSummary, WinLossRecord {

@@ -9,11 +9,12 @@ export interface MemberIdentity {
   colorIndex: number | undefined;
   managerId: string | null;
   isCommissioner: boolean;
+  isSupporter: boolean;
 }
 
 /** Responses name a user by id only, so that a new name or picture shows everywhere at once. */
 export function getMemberIdentity(
-  { members, managers }: Pick<League, 'members' | 'managers'>,
+  { members, managers, supporterUserIds }: Pick<League, 'members' | 'managers' | 'supporterUserIds'>,
   userId: string | null,
 ): MemberIdentity {
   const member = members.find(candidate => candidate.userId === userId);
@@ -25,5 +26,6 @@ export function getMemberIdentity(
     colorIndex: manager?.colorIndex,
     managerId: manager?.managerId ?? null,
     isCommissioner: member?.isCommissioner ?? false,
+    isSupporter: userId !== null && supporterUserIds.includes(userId),
   };
 }

@@ -1,8 +1,10 @@
 import type { Feature } from '../feature';
+import { accountFeature } from './account';
 import { authFeature } from './auth';
 import { chatFeature } from './chat';
 import { feedFeature } from './feed';
 import { imagesFeature } from './images';
+import { leagueExportFeature } from './leagueExport';
 import { leaguesFeature } from './leagues';
 import { linkingFeature } from './linking';
 import { managerHistoryFeature } from './managerHistory';
@@ -26,7 +28,9 @@ import { vaultFeature } from './vault';
 /** A feature's `recalculateLeague` may read what the features before it have stored. */
 export const FEATURES: Feature[] = [
   authFeature,
+  accountFeature,
   leaguesFeature,
+  leagueExportFeature,
   membersFeature,
   managerHistoryFeature,
   linkingFeature,

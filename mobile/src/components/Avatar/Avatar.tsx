@@ -4,6 +4,7 @@ import { DARK_COLORS } from '../../theme/colors';
 import { getColorIndexByName, getManagerColor } from '../../theme/managerColors';
 import { getInitials } from '../../utils/formatText';
 import { GradientFill } from '../Artwork/GradientFill';
+import { useImageUri } from '../Image/useImageUri';
 import { AppText } from '../Text/AppText';
 
 const SHADE_COLORS = [DARK_COLORS.background, DARK_COLORS.background] as const;
@@ -14,11 +15,14 @@ export interface AvatarSubject {
   name: string;
   avatarUrl: string | null;
   colorIndex?: number;
+  isSupporter?: boolean;
 }
 
 /** Initials on the subject's colour, replaced by the subject's picture once it has loaded. */
 export function Avatar({ subject, size = 36 }: { subject: AvatarSubject; size?: number }): ReactElement {
   const { name, avatarUrl, colorIndex = getColorIndexByName(name) } = subject;
+  const uri = useImageUri(avatarUrl);
+  const borderRadius = size * 0.3;
   const [loadedUrl, setLoadedUrl] = useState<string>();
 
   return (
@@ -28,7 +32,7 @@ export function Avatar({ subject, size = 36 }: { subject: AvatarSubject; size?: 
       style={{
         width: size,
         height: size,
-        borderRadius: size * 0.3,
+        borderRadius,
         backgroundColor: getManagerColor(colorIndex),
       }}
     >
@@ -44,12 +48,15 @@ export function Avatar({ subject, size = 36 }: { subject: AvatarSubject; size?: 
         </AppText>
       )}
       {avatarUrl ? (
-        <Image
-          source={{ uri: avatarUrl }}
-          onLoad={() => setLoadedUrl(avatarUrl)}
-          className="absolute inset-0"
-        />
+        <Image source={{ uri }} onLoad={() => setLoadedUrl(avatarUrl)} className="absolute inset-0" />
       ) : null}
+      {subject.isSupporter && (
+        <View
+          testID="supporter-ring"
+          className="absolute inset-0 border-highlight"
+          style={{ borderRadius, borderWidth: Math.max(2, size * 0.05) }}
+        />
+      )}
     </View>
   );
 }

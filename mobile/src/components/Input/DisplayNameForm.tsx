@@ -4,8 +4,7 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { getErrorMessage } from '../../services/apiFailure';
 import { useUpdateProfileMutation } from '../../store/api/accountApi';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { saveUser } from '../../store/session';
+import { useAppSelector } from '../../store/hooks';
 import { Button } from '../Button/Button';
 import { FormTextField } from './FormTextField';
 
@@ -16,7 +15,6 @@ export function DisplayNameForm({
   submitLabel: string;
   onSaved?: () => void;
 }): ReactElement {
-  const dispatch = useAppDispatch();
   const displayName = useAppSelector(state => state.session.user?.displayName ?? '');
   const [updateProfile, update] = useUpdateProfileMutation();
   const { control, handleSubmit } = useForm({
@@ -25,10 +23,8 @@ export function DisplayNameForm({
   });
 
   const submitName = handleSubmit(async profile => {
-    const { data: user } = await updateProfile(profile);
-    if (!user) return;
-    await dispatch(saveUser(user));
-    onSaved?.();
+    const { error } = await updateProfile(profile);
+    if (!error) onSaved?.();
   });
 
   return (
@@ -40,7 +36,7 @@ export function DisplayNameForm({
         autoComplete="name"
         autoCapitalize="words"
         enterKeyHint="done"
-        autoFocus
+        autoFocus={displayName === ''}
         onSubmitEditing={() => submitName()}
         errorMessage={getErrorMessage(update.error)}
       />

@@ -18,7 +18,11 @@ interface ManagerMergesProps {
   history: ManagerHistory;
 }
 
-function FormerManagerRow({ league, history, manager }: ManagerMergesProps & { manager: LeagueManager }): ReactElement {
+function FormerManagerRow({
+  league,
+  history,
+  manager,
+}: ManagerMergesProps & { manager: LeagueManager }): ReactElement {
   const showResult = useResultToast();
   const [mergeManagers, merge] = useMergeManagersMutation();
   const [isChoosing, setIsChoosing] = useState(false);
@@ -27,15 +31,30 @@ function FormerManagerRow({ league, history, manager }: ManagerMergesProps & { m
   const options = listFreeManagerOptions(league.managers, history.teams, years);
 
   function mergeInto(targetManagerId: string | null): void {
-    if (targetManagerId) void showResult(mergeManagers({ leagueId: league.id, merges: [{ sourceManagerId, targetManagerId }] }));
+    if (targetManagerId)
+      void showResult(mergeManagers({ leagueId: league.id, merges: [{ sourceManagerId, targetManagerId }] }));
   }
 
   return (
     <Row>
       <Avatar subject={manager} />
       <RowText title={manager.name} subtitle={describeManager(manager)} />
-      <Button size="small" variant="secondary" label="Match" isDisabled={options.length === 0} isLoading={merge.isLoading} onPress={() => setIsChoosing(true)} />
-      <OptionSheet title={`Who else is ${manager.name}?`} options={options} value={null} onChange={mergeInto} isOpen={isChoosing} onClose={() => setIsChoosing(false)} />
+      <Button
+        size="small"
+        variant="secondary"
+        label="Match"
+        isDisabled={options.length === 0}
+        isLoading={merge.isLoading}
+        onPress={() => setIsChoosing(true)}
+      />
+      <OptionSheet
+        title={`Who else is ${manager.name}?`}
+        options={options}
+        value={null}
+        onChange={mergeInto}
+        isOpen={isChoosing}
+        onClose={() => setIsChoosing(false)}
+      />
     </Row>
   );
 }
@@ -46,7 +65,13 @@ function StoredMergeRow({ leagueId, merge }: { leagueId: string; merge: StoredMe
   return (
     <Row>
       <RowText title={merge.sourceName} subtitle={`Counts for ${merge.targetName}`} />
-      <Button size="small" variant="secondary" label="Undo" isLoading={undo.isLoading} onPress={() => showResult(undoMerge({ leagueId, managerId: merge.sourceManagerId }))} />
+      <Button
+        size="small"
+        variant="secondary"
+        label="Undo"
+        isLoading={undo.isLoading}
+        onPress={() => showResult(undoMerge({ leagueId, managerId: merge.sourceManagerId }))}
+      />
     </Row>
   );
 }
@@ -59,17 +84,25 @@ export function ManagerMerges({ league, history }: ManagerMergesProps): ReactEle
     <>
       {suggestions.length > 0 && <SuggestedMerges league={league} suggestions={suggestions} />}
       {formerManagers.length === 0 ? (
-        <EmptyState icon={UserCheck} title="Everyone is matched" message="Every season belongs to someone who is in the league today." />
+        <EmptyState
+          icon={UserCheck}
+          title="Everyone is matched"
+          message="Every season belongs to someone who is in the league today."
+        />
       ) : (
         <ListCard>
           <HeaderRow title="Former managers" />
-          {formerManagers.map(manager => <FormerManagerRow key={manager.managerId} league={league} history={history} manager={manager} />)}
+          {formerManagers.map(manager => (
+            <FormerManagerRow key={manager.managerId} league={league} history={history} manager={manager} />
+          ))}
         </ListCard>
       )}
       {merges.length > 0 && (
         <ListCard>
           <HeaderRow title="Matched" />
-          {merges.map(merge => <StoredMergeRow key={merge.sourceManagerId} leagueId={league.id} merge={merge} />)}
+          {merges.map(merge => (
+            <StoredMergeRow key={merge.sourceManagerId} leagueId={league.id} merge={merge} />
+          ))}
         </ListCard>
       )}
     </>

@@ -22,12 +22,21 @@ export function MatchManagersScreen({ route }: StaticScreenProps<{ leagueId: str
 
   return (
     <Screen header={<Header title="Match managers" subtitle="One history for each person" />}>
-      <SegmentedControl labels={SECTION_NAMES} value={sectionName} onChange={setSectionName} className="mx-4 mt-3" />
+      <SegmentedControl
+        labels={SECTION_NAMES}
+        value={sectionName}
+        onChange={setSectionName}
+        className="mx-4 mt-3"
+      />
       <QueryView query={query}>
         {history =>
           league && (
             <ScrollContent refreshControl={refreshControl}>
-              {sectionName === 'Managers' ? <ManagerMerges league={league} history={history} /> : <SeasonOwners league={league} teams={history.teams} />}
+              {sectionName === 'Managers' ? (
+                <ManagerMerges league={league} history={history} />
+              ) : (
+                <SeasonOwners league={league} teams={history.teams} />
+              )}
             </ScrollContent>
           )
         }

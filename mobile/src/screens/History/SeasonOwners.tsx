@@ -36,13 +36,28 @@ function TeamSeasonRow({ league, team, options }: TeamSeasonRowProps): ReactElem
       <Avatar subject={team} />
       <RowText title={team.name} subtitle={manager && `Counts for ${manager.ownerName ?? manager.name}`} />
       {team.isReassigned && <Button {...buttonProps} label="Undo" onPress={() => assignManager(null)} />}
-      {!team.isReassigned && options.length > 0 && <Button {...buttonProps} label="Reassign" onPress={() => setIsChoosing(true)} />}
-      <OptionSheet title={`Who ran ${team.name} in ${team.year}?`} options={options} value={null} onChange={assignManager} isOpen={isChoosing} onClose={() => setIsChoosing(false)} />
+      {!team.isReassigned && options.length > 0 && (
+        <Button {...buttonProps} label="Reassign" onPress={() => setIsChoosing(true)} />
+      )}
+      <OptionSheet
+        title={`Who ran ${team.name} in ${team.year}?`}
+        options={options}
+        value={null}
+        onChange={assignManager}
+        isOpen={isChoosing}
+        onClose={() => setIsChoosing(false)}
+      />
     </Row>
   );
 }
 
-export function SeasonOwners({ league, teams }: { league: League; teams: TeamSeason[] }): ReactElement | null {
+export function SeasonOwners({
+  league,
+  teams,
+}: {
+  league: League;
+  teams: TeamSeason[];
+}): ReactElement | null {
   const [year, setYear] = useState(league.year);
   if (year === null) return null;
   const options = listFreeManagerOptions(league.managers, teams, [year]);
@@ -51,11 +66,17 @@ export function SeasonOwners({ league, teams }: { league: League; teams: TeamSea
     <>
       <View className="flex-row items-center gap-3">
         <SeasonChip seasons={league.seasons} year={year} onChange={setYear} />
-        <AppText variant="caption" color="foregroundSecondary" className="flex-1">Give a season to the person who really ran the team.</AppText>
+        <AppText variant="caption" color="foregroundSecondary" className="flex-1">
+          Give a season to the person who really ran the team.
+        </AppText>
       </View>
       {options.length === 0 && <Banner message={`Every manager already has a team in ${year}.`} />}
       <ListCard>
-        {teams.filter(team => team.year === year).map(team => <TeamSeasonRow key={team.teamId} league={league} team={team} options={options} />)}
+        {teams
+          .filter(team => team.year === year)
+          .map(team => (
+            <TeamSeasonRow key={team.teamId} league={league} team={team} options={options} />
+          ))}
       </ListCard>
     </>
   );

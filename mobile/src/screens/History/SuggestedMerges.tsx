@@ -14,7 +14,11 @@ import { useMergeManagersMutation } from '../../store/api/managerHistoryApi';
 import { formatCount } from '../../utils/formatNumber';
 import { describeManager } from './managerOptions';
 
-const REASON_TEXTS: Record<MatchReason, string> = { same_owner_name: 'Same owner name', similar_owner_name: 'Similar owner name', same_team_name: 'Same team name' };
+const REASON_TEXTS: Record<MatchReason, string> = {
+  same_owner_name: 'Same owner name',
+  similar_owner_name: 'Similar owner name',
+  same_team_name: 'Same team name',
+};
 
 function ManagerLine({ manager }: { manager?: LeagueManager }): ReactElement | null {
   if (!manager) return null;
@@ -26,7 +30,13 @@ function ManagerLine({ manager }: { manager?: LeagueManager }): ReactElement | n
   );
 }
 
-export function SuggestedMerges({ league, suggestions }: { league: League; suggestions: SuggestedMerge[] }): ReactElement {
+export function SuggestedMerges({
+  league,
+  suggestions,
+}: {
+  league: League;
+  suggestions: SuggestedMerge[];
+}): ReactElement {
   const [mergeManagers, merge] = useMergeManagersMutation();
   const [rejectedSourceIds, setRejectedSourceIds] = useState<string[]>([]);
   const managersById = keyBy(league.managers, manager => manager.managerId);
@@ -39,9 +49,17 @@ export function SuggestedMerges({ league, suggestions }: { league: League; sugge
         {suggestions.map(({ sourceManagerId, targetManagerId, reason }) => {
           const isChecked = !rejectedSourceIds.includes(sourceManagerId);
           return (
-            <Row key={sourceManagerId} role="checkbox" aria-checked={isChecked} haptic="selection" onPress={() => setRejectedSourceIds(xor(rejectedSourceIds, [sourceManagerId]))}>
+            <Row
+              key={sourceManagerId}
+              role="checkbox"
+              aria-checked={isChecked}
+              haptic="selection"
+              onPress={() => setRejectedSourceIds(xor(rejectedSourceIds, [sourceManagerId]))}
+            >
               <View className="flex-1 gap-2 py-1.5">
-                <AppText variant="captionStrong" color="primaryText">{REASON_TEXTS[reason]}</AppText>
+                <AppText variant="captionStrong" color="primaryText">
+                  {REASON_TEXTS[reason]}
+                </AppText>
                 <ManagerLine manager={managersById[sourceManagerId]} />
                 <ManagerLine manager={managersById[targetManagerId]} />
               </View>
@@ -51,7 +69,12 @@ export function SuggestedMerges({ league, suggestions }: { league: League; sugge
         })}
       </ListCard>
       <ErrorBanner error={merge.error} />
-      <Button label={`Confirm ${formatCount(merges.length, 'match', 'matches')}`} isDisabled={merges.length === 0} isLoading={merge.isLoading} onPress={() => mergeManagers({ leagueId: league.id, merges })} />
+      <Button
+        label={`Confirm ${formatCount(merges.length, 'match', 'matches')}`}
+        isDisabled={merges.length === 0}
+        isLoading={merge.isLoading}
+        onPress={() => mergeManagers({ leagueId: league.id, merges })}
+      />
     </>
   );
 }

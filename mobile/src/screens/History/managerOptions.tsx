@@ -9,8 +9,17 @@ export function describeManager({ ownerName, firstYear, lastYear }: LeagueManage
 }
 
 /** Returns an option for each manager who has no team in any of `years`. */
-export function listFreeManagerOptions(managers: LeagueManager[], teams: TeamSeason[], years: number[]): SelectOption<string | null>[] {
+export function listFreeManagerOptions(
+  managers: LeagueManager[],
+  teams: TeamSeason[],
+  years: number[],
+): SelectOption<string | null>[] {
   return managers
     .filter(({ managerId }) => !teams.some(team => team.managerId === managerId && years.includes(team.year)))
-    .map(manager => ({ value: manager.managerId, label: manager.name, description: describeManager(manager), leading: <Avatar subject={manager} /> }));
+    .map(manager => ({
+      value: manager.managerId,
+      label: manager.name,
+      description: describeManager(manager),
+      leading: <Avatar subject={manager} />,
+    }));
 }

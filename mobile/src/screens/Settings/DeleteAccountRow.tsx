@@ -24,7 +24,14 @@ export function DeleteAccountRow(): ReactElement {
   return (
     <>
       <SettingsRow icon={Trash} label="Delete account" isDestructive onPress={() => setIsConfirming(true)} />
-      <ConfirmSheet title="Delete your account?" message={CONSEQUENCES.join('\n\n')} action={{ label: 'Delete my account', onPress: confirmDeletion, isLoading }} error={error} isOpen={isConfirming} onClose={() => setIsConfirming(false)} />
+      <ConfirmSheet
+        title="Delete your account?"
+        message={CONSEQUENCES.join('\n\n')}
+        action={{ label: 'Delete my account', onPress: confirmDeletion, isLoading }}
+        error={error}
+        isOpen={isConfirming}
+        onClose={() => setIsConfirming(false)}
+      />
     </>
   );
 }

@@ -23,6 +23,18 @@ export function ExportRow({ league }: { league: League }): ReactElement {
     }
   }
 
-  if (isLoading) return <SettingsRow icon={Download} label="Export league"><Spinner /></SettingsRow>;
-  return <SettingsRow icon={Download} label="Export league" detail="JSON" onPress={() => showResult(shareExport())} />;
+  if (isLoading)
+    return (
+      <SettingsRow icon={Download} label="Export league">
+        <Spinner />
+      </SettingsRow>
+    );
+  return (
+    <SettingsRow
+      icon={Download}
+      label="Export league"
+      detail="JSON"
+      onPress={() => showResult(shareExport())}
+    />
+  );
 }

@@ -29,15 +29,34 @@ function MemberRows({ leagueId }: { leagueId: string }): ReactElement | null {
     <>
       {isCommissioner && <ResyncRow league={league} />}
       <SettingsRow icon={Ticket} label="Invite code" onPress={() => setIsInviting(true)}>
-        <AppText variant="figure" color="highlightText">{formatInviteCode(league.inviteCode)}</AppText>
+        <AppText variant="figure" color="highlightText">
+          {formatInviteCode(league.inviteCode)}
+        </AppText>
       </SettingsRow>
       <InviteSheet league={league} isOpen={isInviting} onClose={() => setIsInviting(false)} />
-      <SettingsRow icon={Users} label="Members" detail={String(league.members.length)} onPress={() => navigation.navigate('Members', { leagueId })} />
+      <SettingsRow
+        icon={Users}
+        label="Members"
+        detail={String(league.members.length)}
+        onPress={() => navigation.navigate('Members', { leagueId })}
+      />
       {isCommissioner && (
         <>
-          <SettingsRow icon={Flag} label="Reports" onPress={() => navigation.navigate('Reports', { leagueId })} />
-          <SettingsRow icon={CalendarPlus} label="Add earlier seasons" onPress={() => navigation.navigate('AddEarlierSeasons', { leagueId })} />
-          <SettingsRow icon={Merge} label="Match managers" onPress={() => navigation.navigate('MatchManagers', { leagueId })} />
+          <SettingsRow
+            icon={Flag}
+            label="Reports"
+            onPress={() => navigation.navigate('Reports', { leagueId })}
+          />
+          <SettingsRow
+            icon={CalendarPlus}
+            label="Add earlier seasons"
+            onPress={() => navigation.navigate('AddEarlierSeasons', { leagueId })}
+          />
+          <SettingsRow
+            icon={Merge}
+            label="Match managers"
+            onPress={() => navigation.navigate('MatchManagers', { leagueId })}
+          />
         </>
       )}
       <ExportRow league={league} />
@@ -46,7 +65,8 @@ function MemberRows({ leagueId }: { leagueId: string }): ReactElement | null {
 }
 
 export function LeagueSection({ initialLeagueId }: { initialLeagueId?: string }): ReactElement | null {
-  const leagues = useListLeaguesQuery(undefined, { refetchOnMountOrArgChange: false }).currentData?.items ?? [];
+  const leagues =
+    useListLeaguesQuery(undefined, { refetchOnMountOrArgChange: false }).currentData?.items ?? [];
   const [leagueId, setLeagueId] = useState(initialLeagueId);
   const league = leagues.find(({ id }) => id === leagueId) ?? leagues[0];
   if (!league) return null;
@@ -58,7 +78,12 @@ export function LeagueSection({ initialLeagueId }: { initialLeagueId?: string })
       ) : (
         <View className="-mb-1 flex-row items-center justify-between gap-3">
           <SectionLabel>League</SectionLabel>
-          <SelectChip title="League" options={leagues.map(({ id, name }) => ({ value: id, label: name }))} value={league.id} onChange={setLeagueId} />
+          <SelectChip
+            title="League"
+            options={leagues.map(({ id, name }) => ({ value: id, label: name }))}
+            value={league.id}
+            onChange={setLeagueId}
+          />
         </View>
       )}
       <ListCard key={league.id}>

@@ -21,9 +21,28 @@ interface MemberTool {
   isDestructive?: boolean;
 }
 
-const TRANSFER_TOOL: MemberTool = { endpointName: 'transferCommissionerRole', label: 'Make commissioner', icon: Crown, consequence: 'They get the commissioner tools, and you lose them. Only they can hand the league back.', confirmLabel: 'Hand over the league' };
-const RELEASE_TOOL: MemberTool = { endpointName: 'releaseClaim', label: 'Release team', icon: LockOpen, consequence: 'The team becomes free to claim. Use this when someone has picked the wrong one.', confirmLabel: 'Release the team' };
-const REMOVAL_TOOL: MemberTool = { endpointName: 'removeMember', label: 'Remove from league', icon: UserMinus, consequence: "They lose access at once. The invite code changes, so that they can't come back with it.", confirmLabel: 'Remove this member', isDestructive: true };
+const TRANSFER_TOOL: MemberTool = {
+  endpointName: 'transferCommissionerRole',
+  label: 'Make commissioner',
+  icon: Crown,
+  consequence: 'They get the commissioner tools, and you lose them. Only they can hand the league back.',
+  confirmLabel: 'Hand over the league',
+};
+const RELEASE_TOOL: MemberTool = {
+  endpointName: 'releaseClaim',
+  label: 'Release team',
+  icon: LockOpen,
+  consequence: 'The team becomes free to claim. Use this when someone has picked the wrong one.',
+  confirmLabel: 'Release the team',
+};
+const REMOVAL_TOOL: MemberTool = {
+  endpointName: 'removeMember',
+  label: 'Remove from league',
+  icon: UserMinus,
+  consequence: "They lose access at once. The invite code changes, so that they can't come back with it.",
+  confirmLabel: 'Remove this member',
+  isDestructive: true,
+};
 
 interface MemberMenuProps {
   league: League;
@@ -31,7 +50,13 @@ interface MemberMenuProps {
   name: string;
 }
 
-function ToolConfirmation({ league, member, name, tool, ...sheetProps }: MemberMenuProps & SheetControl & { tool: MemberTool }): ReactElement {
+function ToolConfirmation({
+  league,
+  member,
+  name,
+  tool,
+  ...sheetProps
+}: MemberMenuProps & SheetControl & { tool: MemberTool }): ReactElement {
   const [runTool, { error, isLoading }] = membersApi.endpoints[tool.endpointName].useMutation();
 
   async function confirmTool(): Promise<void> {
@@ -39,7 +64,15 @@ function ToolConfirmation({ league, member, name, tool, ...sheetProps }: MemberM
     if (!result.error) sheetProps.onClose();
   }
 
-  return <ConfirmSheet title={`${tool.label}: ${name}`} message={tool.consequence} action={{ label: tool.confirmLabel, onPress: confirmTool, isLoading }} error={error} {...sheetProps} />;
+  return (
+    <ConfirmSheet
+      title={`${tool.label}: ${name}`}
+      message={tool.consequence}
+      action={{ label: tool.confirmLabel, onPress: confirmTool, isLoading }}
+      error={error}
+      {...sheetProps}
+    />
+  );
 }
 
 /** The commissioner's tools for one member. */
@@ -48,14 +81,31 @@ export function MemberMenu(props: MemberMenuProps): ReactElement | null {
   const [openSheet, setOpenSheet] = useState<MemberTool | 'menu'>();
   const closeSheet = (): void => setOpenSheet(undefined);
   const isOtherMember = !member.isCommissioner;
-  const tools = compact([isOtherMember && TRANSFER_TOOL, member.managerId !== null && RELEASE_TOOL, isOtherMember && REMOVAL_TOOL]);
+  const tools = compact([
+    isOtherMember && TRANSFER_TOOL,
+    member.managerId !== null && RELEASE_TOOL,
+    isOtherMember && REMOVAL_TOOL,
+  ]);
   if (tools.length === 0) return null;
 
   return (
     <>
       <IconButton icon={Ellipsis} label={`Manage ${name}`} onPress={() => setOpenSheet('menu')} />
-      <ActionSheet title={name} actions={tools.map(tool => ({ ...tool, onPress: () => setOpenSheet(tool) }))} isOpen={openSheet === 'menu'} onClose={closeSheet} />
-      {tools.map(tool => <ToolConfirmation key={tool.endpointName} tool={tool} isOpen={openSheet === tool} onClose={closeSheet} {...props} />)}
+      <ActionSheet
+        title={name}
+        actions={tools.map(tool => ({ ...tool, onPress: () => setOpenSheet(tool) }))}
+        isOpen={openSheet === 'menu'}
+        onClose={closeSheet}
+      />
+      {tools.map(tool => (
+        <ToolConfirmation
+          key={tool.endpointName}
+          tool={tool}
+          isOpen={openSheet === tool}
+          onClose={closeSheet}
+          {...props}
+        />
+      ))}
     </>
   );
 }

@@ -28,9 +28,19 @@ function MemberRow({ league, member }: { league: League; member: LeagueMember })
 
   return (
     <Row>
-      <Touchable disabled={!managerId} onPress={() => managerId && openManager(managerId)} className="min-h-11 flex-1 flex-row items-center gap-2.5">
+      <Touchable
+        disabled={!managerId}
+        onPress={() => managerId && openManager(managerId)}
+        className="min-h-11 flex-1 flex-row items-center gap-2.5"
+      >
         <Avatar subject={identity} />
-        <RowText title={name} subtitle={joinDetails(member.isCommissioner && 'Commissioner', managerId ? identity.name : 'No team')} />
+        <RowText
+          title={name}
+          subtitle={joinDetails(
+            member.isCommissioner && 'Commissioner',
+            managerId ? identity.name : 'No team',
+          )}
+        />
       </Touchable>
       {league.role === 'commissioner' && <MemberMenu league={league} member={member} name={name} />}
     </Row>
@@ -39,7 +49,10 @@ function MemberRow({ league, member }: { league: League; member: LeagueMember })
 
 function UnclaimedTeams({ league }: { league: League }): ReactElement | null {
   const { openManager } = useLeagueLinks(league.id);
-  const managers = league.managers.filter(({ managerId, lastYear }) => lastYear === league.year && !league.members.some(member => member.managerId === managerId));
+  const managers = league.managers.filter(
+    ({ managerId, lastYear }) =>
+      lastYear === league.year && !league.members.some(member => member.managerId === managerId),
+  );
   if (managers.length === 0) return null;
 
   return (
@@ -68,7 +81,9 @@ export function MembersScreen({ route }: StaticScreenProps<{ leagueId: string }>
             <Button label="Invite league mates" icon={UserPlus} onPress={() => setIsInviting(true)} />
             <ListCard>
               <HeaderRow title="On Rafters" />
-              {league.members.map(member => <MemberRow key={member.userId} league={league} member={member} />)}
+              {league.members.map(member => (
+                <MemberRow key={member.userId} league={league} member={member} />
+              ))}
             </ListCard>
             <UnclaimedTeams league={league} />
             {league.role === 'commissioner' && <ReplaceInviteCodeButton leagueId={league.id} />}

@@ -16,7 +16,12 @@ export function ReplaceInviteCodeButton({ leagueId }: { leagueId: string }): Rea
 
   return (
     <>
-      <Button variant="secondary" label="Replace invite code" isLoading={isLoading} onPress={() => setIsConfirming(true)} />
+      <Button
+        variant="secondary"
+        label="Replace invite code"
+        isLoading={isLoading}
+        onPress={() => setIsConfirming(true)}
+      />
       <ConfirmSheet
         title="Replace the invite code?"
         message="The old code stops working, and anyone who used it without claiming a team is removed. Members stay."

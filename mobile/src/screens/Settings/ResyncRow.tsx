@@ -13,16 +13,26 @@ import { useNow } from '../../utils/useNow';
 export function ResyncRow({ league }: { league: League }): ReactElement {
   const showResult = useResultToast();
   const [startSync, sync] = useStartSyncMutation();
-  const remainingMinutes = differenceInMinutes(league.syncAvailableAt, useNow(5000), { roundingMethod: 'ceil' });
+  const remainingMinutes = differenceInMinutes(league.syncAvailableAt, useNow(5000), {
+    roundingMethod: 'ceil',
+  });
 
   if (sync.isLoading || league.syncState === 'syncing') {
-    return <SettingsRow icon={RefreshCw} label="Re-sync" detail="Syncing…"><Spinner /></SettingsRow>;
+    return (
+      <SettingsRow icon={RefreshCw} label="Re-sync" detail="Syncing…">
+        <Spinner />
+      </SettingsRow>
+    );
   }
   return (
     <SettingsRow
       icon={RefreshCw}
       label="Re-sync"
-      detail={remainingMinutes > 0 ? `Available in ${Math.min(remainingMinutes, SYNC_COOLDOWN_MINUTES)} min` : undefined}
+      detail={
+        remainingMinutes > 0
+          ? `Available in ${Math.min(remainingMinutes, SYNC_COOLDOWN_MINUTES)} min`
+          : undefined
+      }
       onPress={() => showResult(startSync({ leagueId: league.id }), 'Syncing your league.')}
     />
   );

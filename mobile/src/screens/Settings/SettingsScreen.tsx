@@ -27,7 +27,11 @@ export function SettingsScreen({ route }: StaticScreenProps<{ leagueId?: string 
         <SectionLabel>Account</SectionLabel>
         <ListCard>
           <SettingsRow icon={Sparkles} label="Purchases" onPress={() => navigation.navigate('Purchases')} />
-          <SettingsRow icon={Ban} label="Blocked members" onPress={() => navigation.navigate('BlockedMembers')} />
+          <SettingsRow
+            icon={Ban}
+            label="Blocked members"
+            onPress={() => navigation.navigate('BlockedMembers')}
+          />
           <SignOutRow />
           <DeleteAccountRow />
         </ListCard>

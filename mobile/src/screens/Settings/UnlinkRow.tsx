@@ -43,7 +43,8 @@ function DeleteLeagueSheet({ league, onUnlinked, ...sheetProps }: UnlinkSheetPro
   const [leagueName, setLeagueName] = useState('');
   const memberCount = details?.members.length ?? 1;
   const seasons = details ? formatCount(details.seasons.length, 'season') : 'every season';
-  const audience = memberCount > 1 ? ` for all ${memberCount} members. To keep the league, hand it over first` : '';
+  const audience =
+    memberCount > 1 ? ` for all ${memberCount} members. To keep the league, hand it over first` : '';
 
   async function confirmUnlink(): Promise<void> {
     const result = await deleteLeague({ leagueId: league.id, leagueName });
@@ -58,12 +59,22 @@ function DeleteLeagueSheet({ league, onUnlinked, ...sheetProps }: UnlinkSheetPro
   return (
     <ConfirmSheet
       message={`You're the commissioner, so this removes ${seasons}, the feed, picks, vault and chat${audience}.`}
-      action={{ label: 'Unlink and remove', onPress: confirmUnlink, isLoading, isDisabled: !isSameLeagueName(leagueName, league.name) }}
+      action={{
+        label: 'Unlink and remove',
+        onPress: confirmUnlink,
+        isLoading,
+        isDisabled: !isSameLeagueName(leagueName, league.name),
+      }}
       error={error}
       {...sheetProps}
     >
       {memberCount > 1 && <Button variant="secondary" label="Hand over instead" onPress={openMembers} />}
-      <TextField label="Type the league's name to confirm" value={leagueName} onChangeText={setLeagueName} autoCorrect={false} />
+      <TextField
+        label="Type the league's name to confirm"
+        value={leagueName}
+        onChangeText={setLeagueName}
+        autoCorrect={false}
+      />
     </ConfirmSheet>
   );
 }
@@ -76,7 +87,13 @@ export function UnlinkRow({ league }: { league: LeagueCard }): ReactElement {
   return (
     <>
       <SettingsRow icon={Unlink} label="Unlink league" isDestructive onPress={() => setIsConfirming(true)} />
-      <UnlinkSheet league={league} title={`Unlink ${league.name}?`} isOpen={isConfirming} onClose={() => setIsConfirming(false)} onUnlinked={() => navigation.dispatch(StackActions.popToTop())} />
+      <UnlinkSheet
+        league={league}
+        title={`Unlink ${league.name}?`}
+        isOpen={isConfirming}
+        onClose={() => setIsConfirming(false)}
+        onUnlinked={() => navigation.dispatch(StackActions.popToTop())}
+      />
     </>
   );
 }

@@ -30,6 +30,9 @@ export const leaguesApi = api.injectEndpoints({
       query: ({ leagueId, ...body }) => ({ url: `/leagues/${leagueId}/claims`, method: 'POST', body }),
       invalidatesTags: ['LeagueList', 'League'],
     }),
+    exportLeague: build.mutation<unknown, LeagueArguments>({
+      query: ({ leagueId }) => ({ url: `/leagues/${leagueId}/exports`, method: 'POST' }),
+    }),
     startSync: build.mutation<LeagueCard, LeagueArguments>({
       query: ({ leagueId }) => ({ url: `/leagues/${leagueId}/syncs`, method: 'POST' }),
       invalidatesTags: league => (league ? ['LeagueList', 'League'] : []),
@@ -43,6 +46,7 @@ export const {
   useListTeamsQuery,
   useJoinLeagueMutation,
   useClaimTeamMutation,
+  useExportLeagueMutation,
   useStartSyncMutation,
 } = leaguesApi;
 

@@ -7,7 +7,7 @@ import {
   type Database,
 } from '../../database/query';
 
-const USER_COLUMNS = 'users.id, users.email, users.display_name, users.avatar_url, users.created_at';
+export const USER_COLUMNS = 'users.id, users.email, users.display_name, users.avatar_url, users.created_at';
 
 export async function upsertCode(
   database: Database,

@@ -2,6 +2,7 @@ import { codeRequestSchema, codeVerificationSchema, profileSchema } from '@rafte
 import type { Context } from '../../context';
 import type { Routers } from '../../feature';
 import { parseInput } from '../../http/input';
+import { signAvatar } from '../account/avatars';
 import { deleteSession, updateDisplayName, upsertUserByEmail } from './queries';
 import { createSession } from './sessions';
 import { consumeSignInCode, sendSignInCode } from './signInCodes';
@@ -29,11 +30,11 @@ export function registerRoutes(routers: Routers, context: Context): void {
   });
 
   routers.user.get('/me', (_request, response) => {
-    response.json(response.locals.user);
+    response.json(signAvatar(context, response.locals.user));
   });
 
   routers.user.patch('/me', async (request, response) => {
     const { displayName } = parseInput(profileSchema, request.body);
-    response.json(await updateDisplayName(pool, response.locals.user.id, displayName));
+    response.json(signAvatar(context, await updateDisplayName(pool, response.locals.user.id, displayName)));
   });
 }

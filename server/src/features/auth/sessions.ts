@@ -3,6 +3,7 @@ import type { Session, User } from '@rafters/contracts/auth';
 import type { ServerDependencies } from '../../context';
 import { ApiError } from '../../http/apiError';
 import { hashSecret } from '../../secrets';
+import { signAvatar } from '../account/avatars';
 import { findSessionUser, insertSession } from './queries';
 
 const TOKEN_BYTE_COUNT = 32;
@@ -19,7 +20,7 @@ export async function createSession(dependencies: ServerDependencies, user: User
     user.id,
     dependencies.clock.getNow(),
   );
-  return { token, user };
+  return { token, user: signAvatar(dependencies, user) };
 }
 
 /** Returns the session of a bearer or handshake `token`, or throws a 401. */

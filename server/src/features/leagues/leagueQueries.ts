@@ -1,9 +1,11 @@
 import type { League, LeagueCard, LeagueManager, SeasonSummary } from '@rafters/contracts/leagues';
 import { SYNC_COOLDOWN_MINUTES } from '@rafters/contracts/sync';
+import type { Context } from '../../context';
 import { queryOptionalRow, queryRows, type Database } from '../../database/query';
 import { requireFound } from '../../http/apiError';
+import { signAvatar } from '../account/avatars';
 import type { LeagueAccess } from './access';
-import { listMembers } from './membershipQueries';
+import { listMembers, listSupporterUserIds } from './membershipQueries';
 
 type MembershipKey = Pick<LeagueAccess, 'leagueId' | 'userId'>;
 
@@ -42,16 +44,25 @@ export async function getLeagueCard(
   return requireFound(card, 'league');
 }
 
-export async function getLeague(database: Database, membership: MembershipKey): Promise<League> {
+export async function getLeague(context: Context, membership: MembershipKey): Promise<League> {
+  const { pool, clock } = context;
   const { leagueId } = membership;
-  const [card, memberFields, seasons, managers, members] = await Promise.all([
-    getLeagueCard(database, membership),
-    getMemberOnlyFields(database, leagueId),
-    listSeasonSummaries(database, leagueId),
-    listManagers(database, leagueId),
-    listMembers(database, leagueId),
+  const [card, memberFields, seasons, managers, members, supporterUserIds] = await Promise.all([
+    getLeagueCard(pool, membership),
+    getMemberOnlyFields(pool, leagueId),
+    listSeasonSummaries(pool, leagueId),
+    listManagers(pool, leagueId),
+    listMembers(pool, leagueId),
+    listSupporterUserIds(pool, leagueId, clock.getNow()),
   ]);
-  return { ...card, ...memberFields, seasons, managers, members };
+  return {
+    ...card,
+    ...memberFields,
+    seasons,
+    managers,
+    supporterUserIds,
+    members: members.map(member => signAvatar(context, member)),
+  };
 }
 
 /** Returns the managers who have had a team, current ones first. */

@@ -66,3 +66,11 @@ export function listMembers(database: Database, leagueId: string): Promise<Leagu
     [leagueId],
   );
 }
+
+export function listSupporterUserIds(database: Database, leagueId: string, now: Date): Promise<string[]> {
+  return queryColumn(
+    database,
+    'SELECT user_id FROM memberships JOIN supporters USING (user_id) WHERE league_id = $1 AND expires_at > $2',
+    [leagueId, now],
+  );
+}

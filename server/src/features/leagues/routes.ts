@@ -36,6 +36,6 @@ export function registerRoutes(routers: Routers, context: Context): void {
   });
 
   routers.member.get('/', async (_request, response) => {
-    response.json(await getLeague(pool, response.locals.access));
+    response.json(await getLeague(context, response.locals.access));
   });
 }

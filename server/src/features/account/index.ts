@@ -1,0 +1,4 @@
+import type { Feature } from '../../feature';
+import { registerRoutes } from './routes';
+
+export const accountFeature: Feature = { registerRoutes };
