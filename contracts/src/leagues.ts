@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { idSchema } from './http';
 import type { LeagueFormat, Platform } from './linking';
+import type { PendingPicks } from './picks';
 import type { ServerEvent } from './socketEvents';
 import { normalizeCode } from './text';
 
@@ -96,6 +97,10 @@ export interface LeagueCard {
   syncErrorCode: string | null;
   /** Null until the first import has ended. */
   lastSyncedAt: string | null;
+}
+
+export interface ListedLeague extends LeagueCard {
+  pendingPicks: PendingPicks | null;
 }
 
 export interface SeasonSummary {

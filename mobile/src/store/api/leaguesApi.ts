@@ -10,7 +10,7 @@ import { api, getLeagueTags, type LeagueArguments } from './api';
 
 export const leaguesApi = api.injectEndpoints({
   endpoints: build => ({
-    listLeagues: build.query<ItemList<LeagueCard>, void>({
+    listLeagues: build.query<ItemList<ListedLeague>, void>({
       query: () => ({ url: '/leagues' }),
       providesTags: ['LeagueList'],
     }),

@@ -1,4 +1,10 @@
-import type { League, LeagueCard, LeagueManager, SeasonSummary } from '@rafters/contracts/leagues';
+import type {
+  League,
+  LeagueCard,
+  LeagueManager,
+  ListedLeague,
+  SeasonSummary,
+} from '@rafters/contracts/leagues';
 import { SYNC_COOLDOWN_MINUTES } from '@rafters/contracts/sync';
 import type { Context } from '../../context';
 import { queryOptionalRow, queryRows, type Database } from '../../database/query';
@@ -9,14 +15,16 @@ import { listMembers, listSupporterUserIds } from './membershipQueries';
 
 type MembershipKey = Pick<LeagueAccess, 'leagueId' | 'userId'>;
 
-const SELECT_USER_LEAGUE_CARDS = `
-  SELECT leagues.id, leagues.name, leagues.avatar_url, leagues.sync_state, leagues.sync_error,
+const CARD_COLUMNS = `
+    leagues.id, leagues.name, leagues.avatar_url, leagues.sync_state, leagues.sync_error,
     leagues.sync_error_code, leagues.last_synced_at, league_roles.role, league_roles.manager_id, newest_season.year,
     (SELECT platform FROM platform_connections WHERE league_id = leagues.id AND is_primary),
     (SELECT json_build_object(
        'wins', wins, 'losses', losses, 'ties', ties, 'standingRank', standing_rank, 'playoffOdds', playoff_odds,
        'powerRank', (SELECT rank FROM power_rankings WHERE team_id = teams.id))
-     FROM teams WHERE season_id = newest_season.id AND manager_id = league_roles.manager_id LIMIT 1) AS own_team
+     FROM teams WHERE season_id = newest_season.id AND manager_id = league_roles.manager_id LIMIT 1) AS own_team`;
+
+const FROM_USER_LEAGUES = `
   FROM league_roles
   JOIN leagues ON leagues.id = league_roles.league_id
   LEFT JOIN LATERAL (
@@ -24,11 +32,13 @@ const SELECT_USER_LEAGUE_CARDS = `
   ) AS newest_season ON true
   WHERE league_roles.user_id = $1`;
 
-export function listLeagueCards(database: Database, userId: string): Promise<LeagueCard[]> {
+export function listLeagueCards(database: Database, userId: string, now: Date): Promise<ListedLeague[]> {
   return queryRows(
     database,
-    `${SELECT_USER_LEAGUE_CARDS} ORDER BY newest_season.year DESC, league_roles.joined_at, leagues.id`,
-    [userId],
+    `SELECT ${CARD_COLUMNS}, CASE WHEN role <> 'guest' THEN get_pending_picks(leagues.id, $1, $2) END AS pending_picks
+     ${FROM_USER_LEAGUES}
+     ORDER BY newest_season.year DESC, league_roles.joined_at, leagues.id`,
+    [userId, now],
   );
 }
 
@@ -38,7 +48,7 @@ export async function getLeagueCard(
 ): Promise<LeagueCard> {
   const card = await queryOptionalRow<LeagueCard>(
     database,
-    `${SELECT_USER_LEAGUE_CARDS} AND leagues.id = $2`,
+    `SELECT ${CARD_COLUMNS} ${FROM_USER_LEAGUES} AND leagues.id = $2`,
     [userId, leagueId],
   );
   return requireFound(card, 'league');

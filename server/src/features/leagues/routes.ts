@@ -7,10 +7,10 @@ import { listClaimableTeams } from './membershipQueries';
 import { claimTeam, joinLeague } from './memberships';
 
 export function registerRoutes(routers: Routers, context: Context): void {
-  const { pool } = context;
+  const { pool, clock } = context;
 
   routers.user.get('/leagues', async (_request, response) => {
-    response.json({ items: await listLeagueCards(pool, response.locals.user.id) });
+    response.json({ items: await listLeagueCards(pool, response.locals.user.id, clock.getNow()) });
   });
 
   routers.user.post('/memberships', async (request, response) => {
