@@ -1,4 +1,4 @@
-import type { LeagueCard, OwnTeamSummary } from '@rafters/contracts/leagues';
+import type { ListedLeague, OwnTeamSummary } from '@rafters/contracts/leagues';
 import { PLATFORM_NAMES } from '@rafters/contracts/linking';
 import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
@@ -31,7 +31,7 @@ export function LeagueListItem({
   league,
   isFeatured,
 }: {
-  league: LeagueCard;
+  league: ListedLeague;
   isFeatured: boolean;
 }): ReactElement {
   const navigation = useNavigation();

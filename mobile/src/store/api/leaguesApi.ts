@@ -5,6 +5,7 @@ import type {
   JoinRequest,
   League,
   LeagueCard,
+  ListedLeague,
 } from '@rafters/contracts/leagues';
 import { api, getLeagueTags, type LeagueArguments } from './api';
 
