@@ -10,6 +10,7 @@ const pushPrefSchema = z.object({
 /** Which categories of notification a user receives. */
 export type PushPref = z.infer<typeof pushPrefSchema>;
 export type PushCategory = keyof PushPref;
+export const PUSH_CATEGORIES = pushPrefSchema.keyof().options;
 
 export const pushPrefChangeSchema = pushPrefSchema.partial();
 

@@ -6,6 +6,7 @@ import { preferencesSlice } from './slices/preferencesSlice';
 import { queueSlice } from './slices/queueSlice';
 import { sessionSlice } from './slices/sessionSlice';
 import { toastSlice } from './slices/toastSlice';
+import { typingSlice } from './slices/typingSlice';
 
 export const rootReducer = combineSlices(
   api,
@@ -15,4 +16,5 @@ export const rootReducer = combineSlices(
   queueSlice,
   sessionSlice,
   toastSlice,
+  typingSlice,
 );

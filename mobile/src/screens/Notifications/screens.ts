@@ -1,1 +1,3 @@
-export const NOTIFICATIONS_SCREENS = {};
+import { NotificationsScreen } from './NotificationsScreen';
+
+export const NOTIFICATIONS_SCREENS = { Notifications: NotificationsScreen };

@@ -1,6 +1,7 @@
 import { setupListeners } from '@reduxjs/toolkit/query';
 import { AppState } from 'react-native';
 import type { Unsubscribe } from '../../services/deviceServices';
+import { api } from '../api/api';
 import { reachabilityChanged } from '../slices/networkSlice';
 import { sessionEnded } from '../slices/sessionSlice';
 import type { AppThunk, RootState } from '../types';
@@ -21,7 +22,11 @@ export function startRealtime(): AppThunk<Unsubscribe> {
       socket.watchConnections(hadGap => {
         const hadFailedRequest = !getState().network.isServerReachable;
         dispatch(reachabilityChanged(true));
-        if (hadGap || hadFailedRequest) dispatch(onOnline());
+        if (!hadGap && !hadFailedRequest) return;
+        // `onOnline` skips a running query, although its response may predate the connection.
+        for (const query of dispatch(api.util.getRunningQueriesThunk()))
+          void query.then(() => query.refetch());
+        dispatch(onOnline());
       }),
     );
 

@@ -32,6 +32,9 @@ export function listAudiences(database: Database, notices: LeagueNotice[]): Prom
              SELECT FROM push_prefs
              WHERE user_id = recipients.user_id AND category = notices.category AND NOT is_enabled
            )
+           AND NOT EXISTS (
+             SELECT FROM user_blocks WHERE blocker_id = recipients.user_id AND blocked_id = notices.actor_user_id
+           )
        ) AS user_ids
      FROM json_to_recordset($1)
        AS notices (notice_index integer, league_id uuid, category text, actor_user_id uuid, user_ids uuid[])

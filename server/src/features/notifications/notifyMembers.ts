@@ -47,8 +47,8 @@ function createPayload(notice: LeagueNotice, { leagueName, actorName }: Audience
 }
 
 /**
- * Sends each notice to the members who have claimed a team and have its category enabled. Pass the notices of many
- * leagues in one call. Call it after commit; a failure is logged and never fails the caller.
+ * Sends each notice to the members who have claimed a team, have its category enabled and have not blocked its actor.
+ * Pass the notices of many leagues in one call. Call it after commit; a failure is logged and never fails the caller.
  */
 export async function notifyMembers(
   { pool, pushGateway, logger }: Context,

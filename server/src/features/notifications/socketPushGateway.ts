@@ -16,7 +16,7 @@ export const createSocketPushGateway: PushGatewayFactory = ({ pool, clock, realt
     await upsertNotifications(pool, deliveries, now);
     for (const { category, payload, userIds } of deliveries) {
       const notification = { ...payload, category, createdAt: now.toISOString(), isRead: false };
-      userIds.forEach(userId => realtime.emitToUser(userId, NOTIFICATION_NEW, notification));
+      realtime.emitToUsers(userIds, NOTIFICATION_NEW, notification);
     }
   }
 
