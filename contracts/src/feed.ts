@@ -1,9 +1,11 @@
 import { z } from 'zod';
 import type { BrokenRecord, WeekResults } from './autoPosts';
 import { clientIdSchema } from './http';
+import { imageUrlSchema, type ImageSource } from './images';
 import type { ServerEvent } from './socketEvents';
-import { createOptionalTextSchema, createTextSchema } from './text';
+import { createOptionalTextSchema } from './text';
 import type { Comment, Reaction, ReactionEmoji } from './threads';
+import type { TradeSummary } from './trades';
 
 export const MAX_POST_LENGTH = 2000;
 export const MIN_POLL_OPTION_COUNT = 2;
@@ -13,17 +15,19 @@ export const MAX_POLL_DURATION_HOURS = 30 * 24;
 
 const OPTION_COUNT_MESSAGE = `A poll has ${MIN_POLL_OPTION_COUNT} to ${MAX_POLL_OPTION_COUNT} options.`;
 
+/** Blank options are dropped, after the other rules have been reported at their original indexes. */
 const pollOptionsSchema = z
-  .array(createTextSchema('An option', MAX_POLL_OPTION_LENGTH))
-  .min(MIN_POLL_OPTION_COUNT, OPTION_COUNT_MESSAGE)
+  .array(createOptionalTextSchema('An option', MAX_POLL_OPTION_LENGTH))
   .max(MAX_POLL_OPTION_COUNT, { error: OPTION_COUNT_MESSAGE, abort: true })
   .superRefine((options, context) => {
     const keys = options.map(option => option.toLowerCase());
     keys.forEach((key, index) => {
-      if (keys.indexOf(key) < index)
+      if (key && keys.indexOf(key) < index)
         context.addIssue({ code: 'custom', path: [index], message: 'The poll already has this option.' });
     });
-  });
+  })
+  .overwrite(options => options.filter(Boolean))
+  .min(MIN_POLL_OPTION_COUNT, OPTION_COUNT_MESSAGE);
 
 const pollDraftSchema = z.object({
   options: pollOptionsSchema,
@@ -47,8 +51,8 @@ export function checkPostBody({ body, poll }: PostFields, hasImage: boolean, con
 }
 
 export const postRequestSchema = postFieldsSchema
-  .extend({ clientId: clientIdSchema })
-  .superRefine((post, context) => checkPostBody(post, false, context));
+  .extend({ clientId: clientIdSchema, imageUrl: imageUrlSchema.nullish() })
+  .superRefine((post, context) => checkPostBody(post, Boolean(post.imageUrl), context));
 export type PostRequest = z.infer<typeof postRequestSchema>;
 
 export const voteRequestSchema = z.object({ optionIndex: z.int().min(0) });
@@ -69,8 +73,9 @@ export interface Poll {
 }
 
 export type PostContent =
-  | { kind: 'user'; body: string; poll: Poll | null }
+  | { kind: 'user'; body: string; image: ImageSource | null; poll: Poll | null }
   | { kind: 'welcome' }
+  | { kind: 'trade'; trade: TradeSummary }
   | { kind: 'week'; results: WeekResults }
   | { kind: 'record'; record: BrokenRecord }
   | { kind: 'removed' };

@@ -5,7 +5,11 @@ import type { Comment, Reaction } from './threads';
 // These functions edit their first argument, which on the phone is an Immer draft of the query cache.
 
 /** Returns `entries` with the entry of `userId` replaced by `entry`, in the server's order. */
-function replaceUserEntry<Entry extends { userId: string }>(entries: Entry[], userId: string, entry: Entry | null): Entry[] {
+function replaceUserEntry<Entry extends { userId: string }>(
+  entries: Entry[],
+  userId: string,
+  entry: Entry | null,
+): Entry[] {
   const otherEntries = entries.filter(other => other.userId !== userId);
   return entry ? sortBy([...otherEntries, entry], ['userId']) : otherEntries;
 }
@@ -26,9 +30,15 @@ function addComment(thread: Thread, comment: Comment): void {
 /** Does nothing if `change` is about another post. */
 export function applyChangeToPost(post: Post, change: FeedChange): void {
   applyReaction(post, post.threadId, change);
-  if (change.type === 'comment' && change.comment.threadId === post.threadId) post.commentCount = change.commentCount;
+  if (change.type === 'comment' && change.comment.threadId === post.threadId)
+    post.commentCount = change.commentCount;
   if (change.type === 'post_removal' && change.postId === post.id) post.content = { kind: 'removed' };
-  if (change.type === 'vote' && change.postId === post.id && post.content.kind === 'user' && post.content.poll) {
+  if (
+    change.type === 'vote' &&
+    change.postId === post.id &&
+    post.content.kind === 'user' &&
+    post.content.poll
+  ) {
     const { poll } = post.content;
     const { userId, optionIndex } = change;
     poll.votes = replaceUserEntry(poll.votes, userId, optionIndex === null ? null : { userId, optionIndex });

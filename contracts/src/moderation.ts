@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { idSchema } from './http';
+import type { ImageSource } from './images';
 
 /** What members write, and can therefore report and remove. */
 export const CONTENT_TYPES = ['post', 'comment', 'message'] as const;
@@ -25,6 +26,7 @@ export interface ReportedContent {
   id: string;
   authorId: string;
   body: string;
+  image: ImageSource | null;
   /** Oldest first. */
   reports: Report[];
   lastReportedAt: string;

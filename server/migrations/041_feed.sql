@@ -12,6 +12,7 @@ CREATE TABLE posts (
   author_id uuid REFERENCES users ON DELETE CASCADE,
   client_id text,
   body text NOT NULL DEFAULT '',
+  image_id uuid REFERENCES images ON DELETE SET NULL,
   poll_options text[],
   poll_closes_at timestamptz,
 
@@ -29,6 +30,7 @@ CREATE TABLE posts (
 );
 CREATE INDEX ON posts (league_id, sequence);
 CREATE INDEX ON posts (trade_id);
+CREATE INDEX ON posts (image_id);
 
 CREATE TABLE poll_votes (
   post_id uuid NOT NULL REFERENCES posts ON DELETE CASCADE,

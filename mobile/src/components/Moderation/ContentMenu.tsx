@@ -5,6 +5,7 @@ import Flag from 'lucide-react-native/icons/flag';
 import Trash from 'lucide-react-native/icons/trash';
 import UserX from 'lucide-react-native/icons/user-x';
 import { useState, type ReactElement } from 'react';
+import { useRemoveMemberMutation } from '../../store/api/membersApi';
 import { useBlockUserMutation } from '../../store/api/moderationApi';
 import { useAppSelector } from '../../store/hooks';
 import { getMemberIdentity } from '../../utils/members';
@@ -26,6 +27,7 @@ export function ContentMenu({ league, content, ...sheetProps }: ContentMenuProps
   const { type, authorId } = content;
   const viewerId = useAppSelector(state => state.session.user?.id);
   const [blockUser] = useBlockUserMutation();
+  const [removeMember] = useRemoveMemberMutation();
   const [chosenAction, setChosenAction] = useState<ModerationAction | null>(null);
   const authorName = authorId ? getMemberIdentity(league, authorId).name : 'Rafters';
   const isOwn = authorId === viewerId;
@@ -69,6 +71,14 @@ export function ContentMenu({ league, content, ...sheetProps }: ContentMenuProps
             successMessage={`${authorName} blocked`}
             runMutation={() => blockUser({ leagueId, userId: authorId })}
             {...getSheetControl('block')}
+          />
+          <ConfirmActionSheet
+            title={`Remove ${authorName}?`}
+            message="They lose access to the league at once, and their team can be claimed again. The invite code changes so that they can't rejoin with it."
+            actionLabel="Remove member"
+            successMessage={`${authorName} removed`}
+            runMutation={() => removeMember({ leagueId, userId: authorId })}
+            {...getSheetControl('removeMember')}
           />
         </>
       ) : null}

@@ -32,7 +32,11 @@ export async function insertAutoPost(
 }
 
 /** Replaces the `details` of the event's post, unless the post was removed. */
-export async function updateAutoPost(database: Database, leagueId: string, { kind, eventKey, details }: AutoPost): Promise<void> {
+export async function updateAutoPost(
+  database: Database,
+  leagueId: string,
+  { kind, eventKey, details }: AutoPost,
+): Promise<void> {
   await executeStatement(
     database,
     `UPDATE posts SET details = $4
@@ -58,7 +62,10 @@ export async function upsertBaseline(database: Database, leagueId: string, now: 
 }
 
 /** Returns the graded trades after the baseline that have no post, oldest first. */
-export function listUnpostedTrades(database: Database, leagueId: string): Promise<{ id: string; year: number; week: number }[]> {
+export function listUnpostedTrades(
+  database: Database,
+  leagueId: string,
+): Promise<{ id: string; year: number; week: number }[]> {
   return queryRows(
     database,
     `SELECT trades.id, trades.year, transactions.week
@@ -73,7 +80,11 @@ export function listUnpostedTrades(database: Database, leagueId: string): Promis
 }
 
 /** Returns the final weeks of `seasonIds` that are after the baseline. */
-export function listNewFinalWeeks(database: Database, leagueId: string, seasonIds: string[]): Promise<FinalWeek[]> {
+export function listNewFinalWeeks(
+  database: Database,
+  leagueId: string,
+  seasonIds: string[],
+): Promise<FinalWeek[]> {
   return queryRows(
     database,
     `SELECT seasons.id AS season_id, seasons.year, week, roster_slots, is_best_ball

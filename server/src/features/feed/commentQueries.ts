@@ -1,5 +1,12 @@
-import type { Comment, CommentRequest } from '@rafters/contracts/threads';
-import { executeStatement, queryOptionalRow, queryRows, type Database } from '../../database/query';
+import { MAX_THREAD_COMMENT_COUNT, type Comment, type CommentRequest } from '@rafters/contracts/threads';
+import {
+  executeStatement,
+  queryColumn,
+  queryExists,
+  queryOptionalRow,
+  queryRows,
+  type Database,
+} from '../../database/query';
 import type { LeagueAccess } from '../leagues/access';
 import { buildReactionsSubquery, TARGET_COLUMNS, type Target } from './reactionQueries';
 
@@ -24,6 +31,27 @@ export function findComment(
   return queryOptionalRow(database, `${SELECT_LEAGUE_COMMENTS} AND id = $2`, [leagueId, commentId]);
 }
 
+export function findOwnComment(
+  database: Database,
+  { leagueId, userId }: LeagueAccess,
+  threadId: string,
+  clientId: string,
+): Promise<Comment | null> {
+  return queryOptionalRow(
+    database,
+    `${SELECT_LEAGUE_COMMENTS} AND author_id = $2 AND thread_id = $3 AND client_id = $4`,
+    [leagueId, userId, threadId, clientId],
+  );
+}
+
+/** Removed comments count too, because they stay in the thread. */
+export function isThreadFull(database: Database, threadId: string): Promise<boolean> {
+  return queryExists(database, 'SELECT FROM comments WHERE thread_id = $1 HAVING count(*) >= $2', [
+    threadId,
+    MAX_THREAD_COMMENT_COUNT,
+  ]);
+}
+
 /** Counts the comments that are not removed, by post or trade id. A thread without any has no entry. */
 export async function countComments(database: Database, threadIds: string[]): Promise<Map<string, number>> {
   const rows = await queryRows<{ threadId: string; commentCount: number }>(
@@ -33,6 +61,19 @@ export async function countComments(database: Database, threadIds: string[]): Pr
     [threadIds],
   );
   return new Map(rows.map(row => [row.threadId, row.commentCount]));
+}
+
+/** Returns the users with a part in the thread: its post's author, its trade's managers and its commenters. */
+export function listParticipantIds(database: Database, threadId: string): Promise<string[]> {
+  return queryColumn(
+    database,
+    `SELECT author_id FROM comments WHERE thread_id = $1 AND deleted_at IS NULL
+     UNION
+     SELECT author_id FROM posts WHERE id = $1 AND kind = 'user'
+     UNION
+     SELECT user_id FROM trades JOIN memberships ON manager_id = ANY(manager_ids) WHERE trades.id = $1`,
+    [threadId],
+  );
 }
 
 /** Returns false if the user already has a comment with this `clientId` in the thread. */

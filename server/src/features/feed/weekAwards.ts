@@ -34,7 +34,9 @@ function toBenchAward({ team, lineup }: TeamWeek, rosterSlots: RosterSlot[]): Te
 /** Teams without an opponent, as after elimination, earn no award. A league without any matchups counts every team. */
 function listCompetingTeams({ teamWeeks, matchups }: WeekGames): TeamWeek[] {
   const teamIds = matchups.flatMap(({ homeTeam, awayTeam }) => [homeTeam.teamId, awayTeam.teamId]);
-  return teamWeeks.filter(({ team, points }) => points !== 0 && (matchups.length === 0 || teamIds.includes(team.teamId)));
+  return teamWeeks.filter(
+    ({ team, points }) => points !== 0 && (matchups.length === 0 || teamIds.includes(team.teamId)),
+  );
 }
 
 /** A score of exactly 0 is taken for missing data. Returns null for a week without any other score. */
@@ -56,6 +58,10 @@ export function calculateWeekAwards(games: WeekGames): WeekAwards | null {
     topScore: { team: topTeamWeek.team, points: topTeamWeek.points },
     closestGame,
     blowout: maxBy(widerMargins, award => award.margin) ?? null,
-    benchPoints: maxBy(benchAwards.filter(award => award.points > 0), award => award.points) ?? null,
+    benchPoints:
+      maxBy(
+        benchAwards.filter(award => award.points > 0),
+        award => award.points,
+      ) ?? null,
   };
 }

@@ -2,6 +2,8 @@ import type { ReportRequest } from '@rafters/contracts/moderation';
 import type { Context } from '../../context';
 import { ApiError, createNotFoundError, requireFound } from '../../http/apiError';
 import type { LeagueAccess } from '../leagues/access';
+import { listMembers } from '../leagues/membershipQueries';
+import { notifyMembers } from '../notifications/notifyMembers';
 import { insertBlock } from './blockQueries';
 import { findContentAuthorId, insertReport, isMemberOrAuthor } from './reportQueries';
 
@@ -18,7 +20,18 @@ export async function reportContent(
   );
   if (authorId === access.userId)
     throw new ApiError(409, 'own_content', `You can't report your own ${request.contentType}.`);
-  await insertReport(pool, access, { ...request, authorId }, clock.getNow());
+  if (!(await insertReport(pool, access, { ...request, authorId }, clock.getNow()))) return;
+
+  const members = await listMembers(pool, access.leagueId);
+  await notifyMembers(context, [
+    {
+      leagueId: access.leagueId,
+      category: 'feed',
+      subject: { type: 'reports' },
+      title: `A ${request.contentType} was reported`,
+      userIds: members.filter(member => member.isCommissioner).map(member => member.userId),
+    },
+  ]);
 }
 
 /** Blocks a user whom the blocker knows from this league. The block holds in every league. */

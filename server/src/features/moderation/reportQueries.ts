@@ -1,13 +1,16 @@
 import type { ReportedContent, ReportRequest } from '@rafters/contracts/moderation';
 import { executeStatement, queryColumn, queryExists, queryRows, type Database } from '../../database/query';
+import type { StoredImage } from '../images/queries';
 import type { LeagueAccess } from '../leagues/access';
+
+type ReportedContentRow = Omit<ReportedContent, 'image'> & { image: StoredImage | null };
 
 /** Everything that members have written in league $1 and that is not removed. */
 const MEMBER_CONTENT = `(
-  SELECT 'post' AS type, id, author_id, body FROM posts
+  SELECT 'post' AS type, id, author_id, body, image_id FROM posts
   WHERE league_id = $1 AND deleted_at IS NULL AND kind = 'user'
   UNION ALL
-  SELECT 'comment', id, author_id, body FROM comments WHERE league_id = $1 AND deleted_at IS NULL
+  SELECT 'comment', id, author_id, body, NULL FROM comments WHERE league_id = $1 AND deleted_at IS NULL
 ) AS content`;
 
 export async function findContentAuthorId(
@@ -52,16 +55,17 @@ export async function insertReport(
 }
 
 /** Returns the content with open reports, most recently reported first. */
-export function listReportedContent(database: Database, leagueId: string): Promise<ReportedContent[]> {
+export function listReportedContent(database: Database, leagueId: string): Promise<ReportedContentRow[]> {
   return queryRows(
     database,
-    `SELECT content.*, reported.reports, reported.last_reported_at
+    `SELECT type, content.id, author_id, body, image_summaries.summary AS image, reported.reports, last_reported_at
      FROM (
        SELECT content_id, max(created_at) AS last_reported_at,
          json_agg(json_build_object('reporterId', reporter_id, 'reason', reason) ORDER BY created_at) AS reports
        FROM reports WHERE league_id = $1 GROUP BY content_id
      ) AS reported
      JOIN ${MEMBER_CONTENT} ON content.id = reported.content_id
+     LEFT JOIN image_summaries USING (image_id)
      ORDER BY last_reported_at DESC, content.id`,
     [leagueId],
   );

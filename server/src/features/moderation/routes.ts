@@ -3,6 +3,7 @@ import type { Context } from '../../context';
 import type { Routers } from '../../feature';
 import { requireCommissioner } from '../../http/authorization';
 import { parseId, parseInput } from '../../http/input';
+import { signImage } from '../images/imageUrls';
 import { deleteBlock, listBlockedUsers } from './blockQueries';
 import { blockUser, reportContent } from './moderation';
 import { deleteReports, listReportedContent } from './reportQueries';
@@ -16,7 +17,8 @@ export function registerRoutes(routers: Routers, context: Context): void {
   });
 
   routers.member.get('/reports', requireCommissioner, async (_request, response) => {
-    response.json({ items: await listReportedContent(pool, response.locals.access.leagueId) });
+    const rows = await listReportedContent(pool, response.locals.access.leagueId);
+    response.json({ items: rows.map(row => ({ ...row, image: signImage(context, row.image) })) });
   });
 
   routers.member.delete('/reports/:contentId', requireCommissioner, async (request, response) => {
