@@ -71,12 +71,12 @@ function toPost(context: Context, row: PostRow): Post {
 
 /** Returns the newest posts whose `sequence` is below `cursor`. */
 export async function listPosts(
-  { pool }: Context,
+  context: Context,
   leagueId: string,
   cursor = Number.MAX_SAFE_INTEGER,
 ): Promise<Page<Post>> {
   const rows = await queryRows<PostRow>(
-    pool,
+    context.pool,
     `${SELECT_LEAGUE_POSTS} AND sequence < $2 ORDER BY sequence DESC LIMIT ${FEED_PAGE_SIZE + 1}`,
     [leagueId, cursor],
   );
@@ -84,7 +84,10 @@ export async function listPosts(
   return { items, nextCursor: rows.length > items.length ? String(items.at(-1)?.sequence) : null };
 }
 
-export async function getPost({ pool }: Context, leagueId: string, postId: string): Promise<Post> {
-  const [row] = await queryRows<PostRow>(pool, `${SELECT_LEAGUE_POSTS} AND id = $2`, [leagueId, postId]);
+export async function getPost(context: Context, leagueId: string, postId: string): Promise<Post> {
+  const [row] = await queryRows<PostRow>(context.pool, `${SELECT_LEAGUE_POSTS} AND id = $2`, [
+    leagueId,
+    postId,
+  ]);
   return toPost(context, requireFound(row, 'post'));
 }
