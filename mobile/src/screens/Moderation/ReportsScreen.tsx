@@ -1,5 +1,35 @@
 import type { StaticScreenProps } from '@react-navigation/native';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import type { ReactElement } from 'react';
+import { EmptyState } from '../../components/Feedback/EmptyState';
+import { QueryView } from '../../components/Feedback/QueryView';
+import { Header } from '../../components/Layout/Header';
+import { Screen } from '../../components/Layout/Screen';
+import { ScrollContent } from '../../components/Layout/ScrollContent';
+import { useRefreshControl } from '../../components/Layout/useRefreshControl';
+import { SkeletonCards } from '../../components/Skeleton/Skeleton';
+import { useCachedLeague } from '../../store/api/leaguesApi';
+import { useListReportsQuery } from '../../store/api/moderationApi';
+import { ReportCard } from './ReportCard';
 
-export function ReportsScreen(_props: StaticScreenProps<{ leagueId: string }>): null {
-  return null;
+export function ReportsScreen({ route }: StaticScreenProps<{ leagueId: string }>): ReactElement {
+  const { leagueId } = route.params;
+  const league = useCachedLeague(leagueId);
+  const query = useListReportsQuery({ leagueId });
+  const refreshControl = useRefreshControl(query);
+
+  return (
+    <Screen header={<Header title="Reports" subtitle={league?.name} />}>
+      <QueryView query={query} skeleton={<SkeletonCards />}>
+        {({ items }) => (
+          <ScrollContent refreshControl={refreshControl}>
+            {items.length === 0 && (
+              <EmptyState icon={ShieldCheck} title="Nothing to review" message="When a member reports a post, comment or message, it waits for you here." />
+            )}
+            {league && items.map(content => <ReportCard key={content.id} league={league} content={content} />)}
+          </ScrollContent>
+        )}
+      </QueryView>
+    </Screen>
+  );
 }

@@ -2,6 +2,7 @@ import type { FeedChange, Post } from '@rafters/contracts/feed';
 import { addPost, applyChangeToPost, applyChangeToThread } from '@rafters/contracts/feedChanges';
 import type { Page } from '@rafters/contracts/http';
 import { getErrorMessage } from '../../services/apiFailure';
+import { selectIsOffline } from '../slices/networkSlice';
 import { toastShown } from '../slices/toastSlice';
 import type { AppThunk, RootState } from '../types';
 import { feedApi } from './feedApi';
@@ -77,4 +78,22 @@ export function applyOptimisticChange(
     dispatch(applyFeedChange(leagueId, rollback));
     dispatch(toastShown({ tone: 'negative', message }));
   };
+}
+
+/** Keeps only the newest page, so that opening the feed takes one request. Offline, every cached page stays readable. */
+export function dropOlderFeedPages(leagueId: string): AppThunk {
+  return (dispatch, getState) => {
+    if (selectIsOffline(getState())) return;
+    dispatch(
+      util.updateQueryData('listPosts', { leagueId }, feed => {
+        feed.pages.splice(1);
+        feed.pageParams.splice(1);
+      }),
+    );
+  };
+}
+
+export function selectCachedPost(state: RootState, leagueId: string, postId: string): Post | undefined {
+  const pages = endpoints.listPosts.select({ leagueId })(state).data?.pages;
+  return pages?.flatMap(page => page.items).find(post => post.id === postId);
 }
