@@ -27,9 +27,9 @@ export interface ReportedContent {
   authorId: string;
   body: string;
   image: ImageSource | null;
+  createdAt: string;
   /** Oldest first. */
   reports: Report[];
-  lastReportedAt: string;
 }
 
 /** A block holds in every league, so the user is named here and not through a league's members. */

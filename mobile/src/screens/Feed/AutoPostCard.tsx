@@ -13,13 +13,30 @@ interface AutoPostCardProps extends CommonPostCardProps {
   tone?: keyof typeof SUMMARY_GRADIENTS;
 }
 
-export function AutoPostCard({ title, tone, createdAt, onOpen, menuButton, footer, children }: AutoPostCardProps): ReactElement {
+export function AutoPostCard({
+  title,
+  tone,
+  createdAt,
+  onOpen,
+  menuButton,
+  footer,
+  children,
+}: AutoPostCardProps): ReactElement {
   // The negative margins let the touch targets of the header and footer reach into the card's padding.
   const content = (
     <View className="-mt-3.5">
       <View className="flex-row">
-        <Touchable disabled={!onOpen} onPress={onOpen} className="min-h-11 flex-1 flex-row items-center gap-2">
-          <AppText variant="label" color={tone ? 'highlightText' : 'primaryText'} numberOfLines={1} className={menuButton ? 'shrink' : 'flex-1'}>
+        <Touchable
+          disabled={!onOpen}
+          onPress={onOpen}
+          className="min-h-11 flex-1 flex-row items-center gap-2"
+        >
+          <AppText
+            variant="label"
+            color={tone ? 'highlightText' : 'primaryText'}
+            numberOfLines={1}
+            className={menuButton ? 'shrink' : 'flex-1'}
+          >
             {title}
           </AppText>
           <AppText variant="caption" color="foregroundSecondary">

@@ -9,17 +9,34 @@ import { useLeagueLinks } from '../../navigation/useLeagueLinks';
 import { joinDetails } from '../../utils/formatText';
 import { HeadlineFigure } from './HeadlineFigure';
 
-export function BrokenRecordContent({ leagueId, record }: { leagueId: string; record: BrokenRecord }): ReactElement {
+export function BrokenRecordContent({
+  leagueId,
+  record,
+}: {
+  leagueId: string;
+  record: BrokenRecord;
+}): ReactElement {
   const { title, detail, valueText, holders, previous } = record;
   const { openManager } = useLeagueLinks(leagueId);
 
   return (
     <View className="gap-3">
       {holders.map((holder, index) => (
-        <HeadlineFigure key={index} leagueId={leagueId} manager={holder} label={joinDetails(title, detail)} figure={valueText} figureColor="highlightText" />
+        <HeadlineFigure
+          key={index}
+          leagueId={leagueId}
+          manager={holder}
+          label={joinDetails(title, detail)}
+          figure={valueText}
+          figureColor="highlightText"
+        />
       ))}
       {previous?.holders.map((holder, index) => (
-        <Touchable key={index} onPress={() => openManager(holder.managerId)} className="flex-row items-center gap-2.5 rounded-control bg-inset px-3 py-2">
+        <Touchable
+          key={index}
+          onPress={() => openManager(holder.managerId)}
+          className="flex-row items-center gap-2.5 rounded-control bg-inset px-3 py-2"
+        >
           <Avatar subject={holder} size={28} />
           <RowText title={holder.name} subtitle="Previous record" />
           <AppText variant="figure" color="foregroundSecondary">

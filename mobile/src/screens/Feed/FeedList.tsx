@@ -50,14 +50,22 @@ export function FeedList({ league }: { league: League }): ReactElement {
   const footer = (
     <View className="px-4 pb-[84px]">
       {query.hasNextPage && (
-        <Button variant="plain" label="Older posts" isLoading={query.isFetching} onPress={query.fetchNextPage} />
+        <Button
+          variant="plain"
+          label="Older posts"
+          isLoading={query.isFetching}
+          onPress={query.fetchNextPage}
+        />
       )}
     </View>
   );
 
   return (
     <>
-      <QueryView query={{ ...query, currentData: hasContent ? items : undefined }} skeleton={<SkeletonCards cardCount={6} />}>
+      <QueryView
+        query={{ ...query, currentData: hasContent ? items : undefined }}
+        skeleton={<SkeletonCards cardCount={6} />}
+      >
         {data => (
           <FlashList
             ref={listRef}
@@ -81,7 +89,11 @@ export function FeedList({ league }: { league: League }): ReactElement {
               </View>
             }
             ListEmptyComponent={
-              <EmptyState icon={Newspaper} title="No posts yet" message="Trades and weekly results will land here. Until then, write the first post." />
+              <EmptyState
+                icon={Newspaper}
+                title="No posts yet"
+                message="Trades and weekly results will land here. Until then, write the first post."
+              />
             }
             ListFooterComponent={footer}
             onEndReached={() => query.hasNextPage && query.fetchNextPage()}

@@ -16,7 +16,13 @@ interface HeadlineFigureProps {
 }
 
 /** A manager and the figure that an auto-post is about. */
-export function HeadlineFigure({ leagueId, manager, label, figure, figureColor }: HeadlineFigureProps): ReactElement {
+export function HeadlineFigure({
+  leagueId,
+  manager,
+  label,
+  figure,
+  figureColor,
+}: HeadlineFigureProps): ReactElement {
   const { openManager } = useLeagueLinks(leagueId);
   return (
     <Touchable onPress={() => openManager(manager.managerId)} className="flex-row items-center gap-2.5">

@@ -22,14 +22,28 @@ interface MemberPostCardProps extends CommonPostCardProps {
   image: ImageSource | null;
 }
 
-export function MemberPostCard({ league, authorId, createdAt, body, image, onOpen, menuButton, footer, children }: MemberPostCardProps): ReactElement {
+export function MemberPostCard({
+  league,
+  authorId,
+  createdAt,
+  body,
+  image,
+  onOpen,
+  menuButton,
+  footer,
+  children,
+}: MemberPostCardProps): ReactElement {
   const author = getMemberIdentity(league, authorId);
   const authorNote = author.isCommissioner ? 'Commissioner' : author.displayName;
 
   return (
     <Card>
       <View className="-my-1 flex-row">
-        <AuthorLink leagueId={league.id} author={author} className="min-h-11 flex-1 flex-row items-center gap-2.5">
+        <AuthorLink
+          leagueId={league.id}
+          author={author}
+          className="min-h-11 flex-1 flex-row items-center gap-2.5"
+        >
           <Avatar subject={author} />
           <RowText
             title={author.name}
@@ -44,7 +58,12 @@ export function MemberPostCard({ league, authorId, createdAt, body, image, onOpe
         {menuButton}
       </View>
       {body ? (
-        <LinkedText onPress={onOpen} suppressHighlighting selectable={!onOpen} numberOfLines={onOpen && FEED_LINE_COUNT}>
+        <LinkedText
+          onPress={onOpen}
+          suppressHighlighting
+          selectable={!onOpen}
+          numberOfLines={onOpen && FEED_LINE_COUNT}
+        >
           {body}
         </LinkedText>
       ) : null}

@@ -54,21 +54,38 @@ export function PollFields({ control, poll, onChange }: PollFieldsProps): ReactE
               isLabelInline
               value={option}
               errorMessage={getOptionError(index)}
-              onChangeText={text => changeOptions(options.map((other, otherIndex) => (otherIndex === index ? text : other)))}
+              onChangeText={text =>
+                changeOptions(options.map((other, otherIndex) => (otherIndex === index ? text : other)))
+              }
             />
           </View>
           {options.length > MIN_POLL_OPTION_COUNT && (
             <View className="-ml-3 pt-0.5">
-              <InlineIconButton icon={CircleMinus} label={`Remove option ${index + 1}`} onPress={() => changeOptions(options.filter((_, otherIndex) => otherIndex !== index))} />
+              <InlineIconButton
+                icon={CircleMinus}
+                label={`Remove option ${index + 1}`}
+                onPress={() => changeOptions(options.filter((_, otherIndex) => otherIndex !== index))}
+              />
             </View>
           )}
         </View>
       ))}
       <View className="-my-1 flex-row flex-wrap items-center justify-between">
         {options.length < MAX_POLL_OPTION_COUNT && (
-          <Button size="small" variant="secondary" icon={Plus} label="Add option" onPress={() => changeOptions([...options, ''])} />
+          <Button
+            size="small"
+            variant="secondary"
+            icon={Plus}
+            label="Add option"
+            onPress={() => changeOptions([...options, ''])}
+          />
         )}
-        <SelectChip title="Closing time" options={DURATION_OPTIONS} value={durationHours} onChange={hours => onChange({ ...poll, durationHours: hours })} />
+        <SelectChip
+          title="Closing time"
+          options={DURATION_OPTIONS}
+          value={durationHours}
+          onChange={hours => onChange({ ...poll, durationHours: hours })}
+        />
       </View>
     </Card>
   );

@@ -24,10 +24,16 @@ export function PollOption({ label, percentage, isChosen = false, onPress }: Pol
       disabled={!onPress}
       haptic="selection"
       onPress={onPress}
-      className={clsx('overflow-hidden rounded-control border', isChosen ? 'border-primary' : 'border-outline')}
+      className={clsx(
+        'overflow-hidden rounded-control border',
+        isChosen ? 'border-primary' : 'border-outline',
+      )}
     >
       <View
-        className={clsx('absolute bottom-0 left-0 top-0', isChosen ? 'bg-primary opacity-30' : 'bg-cardRaised opacity-100')}
+        className={clsx(
+          'absolute bottom-0 left-0 top-0',
+          isChosen ? 'bg-primary opacity-30' : 'bg-cardRaised opacity-100',
+        )}
         style={{ width: `${percentage ?? 0}%` }}
       />
       <View className="min-h-[42px] flex-row items-center gap-2 px-3 py-2">

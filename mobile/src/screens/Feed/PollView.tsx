@@ -32,9 +32,13 @@ export function PollView({ league, postId, poll }: PollViewProps): ReactElement 
 
   function castVote(optionIndex: number): void {
     if (!userId || optionIndex === ownIndex) return;
-    const request = dispatch(feedApi.endpoints.castVote.initiate({ leagueId: league.id, postId, optionIndex }, { track: false }));
+    const request = dispatch(
+      feedApi.endpoints.castVote.initiate({ leagueId: league.id, postId, optionIndex }, { track: false }),
+    );
     const change = { type: 'vote', postId, userId, optionIndex } as const;
-    void dispatch(applyOptimisticChange(league.id, request, { change, rollback: { ...change, optionIndex: ownIndex } }));
+    void dispatch(
+      applyOptimisticChange(league.id, request, { change, rollback: { ...change, optionIndex: ownIndex } }),
+    );
   }
 
   return (
@@ -62,7 +66,13 @@ export function PollView({ league, postId, poll }: PollViewProps): ReactElement 
           </Touchable>
         )}
       </View>
-      <MemberChoicesSheet title="Votes" league={league} choices={choices} isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} />
+      <MemberChoicesSheet
+        title="Votes"
+        league={league}
+        choices={choices}
+        isOpen={isSheetOpen}
+        onClose={() => setIsSheetOpen(false)}
+      />
     </View>
   );
 }

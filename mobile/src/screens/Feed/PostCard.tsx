@@ -27,7 +27,12 @@ interface PostCardProps {
   onOpenMenu: (content: ContentReference) => void;
 }
 
-export const PostCard = memo(function PostCard({ league, post, isInFeed, onOpenMenu }: PostCardProps): ReactElement {
+export const PostCard = memo(function PostCard({
+  league,
+  post,
+  isInFeed,
+  onOpenMenu,
+}: PostCardProps): ReactElement {
   const { id, threadId, authorId, createdAt, content, reactions, commentCount } = post;
   const leagueId = league.id;
   const navigation = useNavigation();
@@ -39,7 +44,11 @@ export const PostCard = memo(function PostCard({ league, post, isInFeed, onOpenM
   }
 
   const commentsButton = (
-    <Touchable aria-label={formatCount(commentCount, 'comment')} onPress={openThread} className="min-h-11 min-w-11 items-end justify-center">
+    <Touchable
+      aria-label={formatCount(commentCount, 'comment')}
+      onPress={openThread}
+      className="min-h-11 min-w-11 items-end justify-center"
+    >
       <CommentCount count={commentCount} />
     </Touchable>
   );
@@ -48,7 +57,11 @@ export const PostCard = memo(function PostCard({ league, post, isInFeed, onOpenM
     createdAt,
     onOpen: isInFeed ? openThread : undefined,
     menuButton: hasMenu && (
-      <InlineIconButton icon={Ellipsis} label="Post options" onPress={() => onOpenMenu({ type: 'post', id, authorId })} />
+      <InlineIconButton
+        icon={Ellipsis}
+        label="Post options"
+        onPress={() => onOpenMenu({ type: 'post', id, authorId })}
+      />
     ),
     footer: isInFeed && (
       <ReactionBar league={league} targetId={threadId} reactions={reactions}>
@@ -60,7 +73,13 @@ export const PostCard = memo(function PostCard({ league, post, isInFeed, onOpenM
   switch (content.kind) {
     case 'user':
       return (
-        <MemberPostCard league={league} authorId={authorId} body={content.body} image={content.image} {...cardProps}>
+        <MemberPostCard
+          league={league}
+          authorId={authorId}
+          body={content.body}
+          image={content.image}
+          {...cardProps}
+        >
           {content.poll && <PollView league={league} postId={id} poll={content.poll} />}
         </MemberPostCard>
       );

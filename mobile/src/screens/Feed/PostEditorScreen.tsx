@@ -27,7 +27,9 @@ const EMPTY_POST: PostFormValues = { body: '', poll: null, image: null };
 const EMPTY_POLL: PollDraft = { options: ['', ''], durationHours: null };
 
 /** With `clientId`, it edits that refused post from the queue. */
-export function PostEditorScreen({ route }: StaticScreenProps<{ leagueId: string; clientId?: string }>): ReactElement {
+export function PostEditorScreen({
+  route,
+}: StaticScreenProps<{ leagueId: string; clientId?: string }>): ReactElement {
   const { leagueId, clientId } = route.params;
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
@@ -57,7 +59,9 @@ export function PostEditorScreen({ route }: StaticScreenProps<{ leagueId: string
   return (
     <Screen
       header={<Header title={clientId ? 'Edit post' : 'New post'} subtitle={league?.name} />}
-      footer={<Button label="Post" onPress={submitPost} isLoading={formState.isSubmitting || stage === 'closing'} />}
+      footer={
+        <Button label="Post" onPress={submitPost} isLoading={formState.isSubmitting || stage === 'closing'} />
+      }
     >
       <ScrollContent>
         <FormTextField
@@ -74,10 +78,22 @@ export function PostEditorScreen({ route }: StaticScreenProps<{ leagueId: string
         {poll.value && <PollFields control={control} poll={poll.value} onChange={poll.onChange} />}
         <View className="flex-row flex-wrap gap-2">
           {!image.value && (
-            <Button size="small" variant="secondary" icon={ImageIcon} label="Add photo" onPress={() => pickImage().then(image.onChange)} />
+            <Button
+              size="small"
+              variant="secondary"
+              icon={ImageIcon}
+              label="Add photo"
+              onPress={() => pickImage().then(image.onChange)}
+            />
           )}
           {!poll.value && (
-            <Button size="small" variant="secondary" icon={ChartBar} label="Add poll" onPress={() => poll.onChange(EMPTY_POLL)} />
+            <Button
+              size="small"
+              variant="secondary"
+              icon={ChartBar}
+              label="Add poll"
+              onPress={() => poll.onChange(EMPTY_POLL)}
+            />
           )}
         </View>
       </ScrollContent>

@@ -46,7 +46,10 @@ export function PostScreen({ route }: StaticScreenProps<{ leagueId: string; post
 
   return (
     <Screen header={<Header title="Post" subtitle={league?.name} />}>
-      <QueryView query={{ ...query, currentData: league && post && { league, post } }} skeleton={<SkeletonCards cardCount={2} />}>
+      <QueryView
+        query={{ ...query, currentData: league && post && { league, post } }}
+        skeleton={<SkeletonCards cardCount={2} />}
+      >
         {data => <PostThread {...data} query={query} />}
       </QueryView>
     </Screen>

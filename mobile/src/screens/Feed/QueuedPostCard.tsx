@@ -9,7 +9,13 @@ import type { QueuedWrite } from '../../store/slices/queueSlice';
 import { MemberPostCard } from './MemberPostCard';
 import { PollOption } from './PollOption';
 
-export function QueuedPostCard({ league, write }: { league: League; write: QueuedWrite<PostFields> }): ReactElement {
+export function QueuedPostCard({
+  league,
+  write,
+}: {
+  league: League;
+  write: QueuedWrite<PostFields>;
+}): ReactElement {
   const { leagueId, clientId, createdAt, image, payload } = write;
   const navigation = useNavigation();
   const userId = useAppSelector(state => state.session.user?.id ?? null);
@@ -23,7 +29,10 @@ export function QueuedPostCard({ league, write }: { league: League; write: Queue
           ))}
         </View>
       )}
-      <QueuedWriteStatus write={write} onEdit={() => navigation.navigate('PostEditor', { leagueId, clientId })} />
+      <QueuedWriteStatus
+        write={write}
+        onEdit={() => navigation.navigate('PostEditor', { leagueId, clientId })}
+      />
     </MemberPostCard>
   );
 }

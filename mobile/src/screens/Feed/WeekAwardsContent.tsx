@@ -30,12 +30,21 @@ function AwardTile({ label, points, teamName, onPress }: AwardTileProps): ReactE
   );
 }
 
-export function WeekAwardsContent({ leagueId, awards }: { leagueId: string; awards: WeekAwards }): ReactElement {
+export function WeekAwardsContent({
+  leagueId,
+  awards,
+}: {
+  leagueId: string;
+  awards: WeekAwards;
+}): ReactElement {
   const { topScore, closestGame, blowout, benchPoints } = awards;
   const navigation = useNavigation();
   const { openManager } = useLeagueLinks(leagueId);
 
-  const toMatchupTile = (label: string, { matchupId, margin, leadingTeam }: MatchupAward): AwardTileProps => ({
+  const toMatchupTile = (
+    label: string,
+    { matchupId, margin, leadingTeam }: MatchupAward,
+  ): AwardTileProps => ({
     label,
     points: margin,
     teamName: leadingTeam.name,
@@ -54,7 +63,12 @@ export function WeekAwardsContent({ leagueId, awards }: { leagueId: string; awar
 
   return (
     <View className="gap-3">
-      <HeadlineFigure leagueId={leagueId} manager={topScore.team} label="Top score" figure={formatNumber(topScore.points, 1)} />
+      <HeadlineFigure
+        leagueId={leagueId}
+        manager={topScore.team}
+        label="Top score"
+        figure={formatNumber(topScore.points, 1)}
+      />
       {tiles.length > 0 && (
         <View className="flex-row gap-2">
           {tiles.map(tile => (

@@ -14,15 +14,26 @@ import { listMatchupSides } from '../Rankings/matchupSides';
 
 const AWARD_EXPLANATIONS: Explanation[] = [
   { term: 'Top score', text: 'The most points by a team with a game that week.' },
-  { term: 'Closest and blowout', text: 'The smallest and the largest margin, and the team that came out ahead.' },
-  { term: 'Left on bench', text: 'How many more points the best possible lineup would have scored than the one that was started.' },
+  {
+    term: 'Closest and blowout',
+    text: 'The smallest and the largest margin, and the team that came out ahead.',
+  },
+  {
+    term: 'Left on bench',
+    text: 'How many more points the best possible lineup would have scored than the one that was started.',
+  },
 ];
 
 function MatchupLines({ matchup }: { matchup: Matchup }): ReactElement[] {
   return listMatchupSides(matchup).map(({ team, points, isWinner }) => (
     <View key={team.teamId} className="flex-row items-center gap-2">
       <Avatar subject={team} size={22} />
-      <AppText variant="control" color={isWinner ? 'foreground' : 'foregroundSecondary'} numberOfLines={1} className="flex-1">
+      <AppText
+        variant="control"
+        color={isWinner ? 'foreground' : 'foregroundSecondary'}
+        numberOfLines={1}
+        className="flex-1"
+      >
         {team.name}
       </AppText>
       {isWinner && (
@@ -30,7 +41,11 @@ function MatchupLines({ matchup }: { matchup: Matchup }): ReactElement[] {
           Won
         </AppText>
       )}
-      <AppText variant="figureSmall" color={isWinner ? 'highlightText' : 'foregroundSecondary'} className="min-w-12 text-right">
+      <AppText
+        variant="figureSmall"
+        color={isWinner ? 'highlightText' : 'foregroundSecondary'}
+        className="min-w-12 text-right"
+      >
         {formatNumber(points, 2)}
       </AppText>
     </View>
@@ -38,7 +53,13 @@ function MatchupLines({ matchup }: { matchup: Matchup }): ReactElement[] {
 }
 
 /** Every score of the week, under its awards. */
-export function WeekScores({ leagueId, results: { year, week } }: { leagueId: string; results: WeekResults }): ReactElement {
+export function WeekScores({
+  leagueId,
+  results: { year, week },
+}: {
+  leagueId: string;
+  results: WeekResults;
+}): ReactElement {
   const navigation = useNavigation();
   const matchups = useGetScoreboardQuery({ leagueId, year, week }).currentData?.matchups ?? [];
 
@@ -48,7 +69,10 @@ export function WeekScores({ leagueId, results: { year, week } }: { leagueId: st
         <ExplanationLink title="How awards work" explanations={AWARD_EXPLANATIONS} />
       </HeaderRow>
       {matchups.map(matchup => (
-        <Row key={matchup.id} onPress={() => navigation.navigate('Matchup', { leagueId, matchupId: matchup.id })}>
+        <Row
+          key={matchup.id}
+          onPress={() => navigation.navigate('Matchup', { leagueId, matchupId: matchup.id })}
+        >
           <View className="flex-1 gap-1">
             <MatchupLines matchup={matchup} />
           </View>

@@ -19,7 +19,10 @@ export function WelcomeContent({ league }: { league: League }): ReactElement {
           <View className="flex-1">
             <AppText variant="heading">{league.name} is on Rafters</AppText>
             <AppText variant="caption" color="foregroundSecondary">
-              {joinDetails(formatCount(league.seasons.length, 'season'), formatCount(league.managers.length, 'manager'))}
+              {joinDetails(
+                formatCount(league.seasons.length, 'season'),
+                formatCount(league.managers.length, 'manager'),
+              )}
             </AppText>
           </View>
         </View>
@@ -27,7 +30,12 @@ export function WelcomeContent({ league }: { league: League }): ReactElement {
           New trades, weekly awards and broken records land here on their own. The trash talk is up to you.
         </AppText>
         <View className="flex-row">
-          <Button size="small" label="Invite your league" icon={UserPlus} onPress={() => setIsInviteOpen(true)} />
+          <Button
+            size="small"
+            label="Invite your league"
+            icon={UserPlus}
+            onPress={() => setIsInviteOpen(true)}
+          />
         </View>
       </View>
       <InviteSheet league={league} isOpen={isInviteOpen} onClose={() => setIsInviteOpen(false)} />

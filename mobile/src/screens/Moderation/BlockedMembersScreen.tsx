@@ -17,7 +17,11 @@ import { TimeAgo } from '../../components/Thread/TimeAgo';
 import { useListBlockedUsersQuery, useUnblockUserMutation } from '../../store/api/moderationApi';
 import { useResultToast } from '../../store/useResultToast';
 
-function BlockedUserRow({ user: { userId, displayName, avatarUrl, blockedAt } }: { user: BlockedUser }): ReactElement {
+function BlockedUserRow({
+  user: { userId, displayName, avatarUrl, blockedAt },
+}: {
+  user: BlockedUser;
+}): ReactElement {
   const showResult = useResultToast();
   const [unblockUser, unblocking] = useUnblockUserMutation();
   const name = displayName ?? 'Unnamed member';
@@ -25,8 +29,21 @@ function BlockedUserRow({ user: { userId, displayName, avatarUrl, blockedAt } }:
   return (
     <Row>
       <Avatar subject={{ name, avatarUrl }} />
-      <RowText title={name} subtitle={<>Blocked <TimeAgo time={blockedAt} /></>} />
-      <Button size="small" variant="secondary" label="Unblock" isLoading={unblocking.isLoading} onPress={() => showResult(unblockUser({ userId }), `${name} unblocked`)} />
+      <RowText
+        title={name}
+        subtitle={
+          <>
+            Blocked <TimeAgo time={blockedAt} />
+          </>
+        }
+      />
+      <Button
+        size="small"
+        variant="secondary"
+        label="Unblock"
+        isLoading={unblocking.isLoading}
+        onPress={() => showResult(unblockUser({ userId }), `${name} unblocked`)}
+      />
     </Row>
   );
 }
@@ -41,7 +58,11 @@ export function BlockedMembersScreen(): ReactElement {
         {({ items }) => (
           <ScrollContent refreshControl={refreshControl}>
             {items.length === 0 ? (
-              <EmptyState icon={Ban} title="You haven't blocked anyone" message="To block a member, open the options on one of their posts, comments or messages." />
+              <EmptyState
+                icon={Ban}
+                title="You haven't blocked anyone"
+                message="To block a member, open the options on one of their posts, comments or messages."
+              />
             ) : (
               <>
                 <ListCard>
@@ -50,7 +71,8 @@ export function BlockedMembersScreen(): ReactElement {
                   ))}
                 </ListCard>
                 <AppText variant="caption" color="foregroundSecondary" className="px-4 text-center">
-                  You don't see their posts, comments or messages, or get notifications from them. They aren't told.
+                  You don't see their posts, comments or messages, or get notifications from them. They aren't
+                  told.
                 </AppText>
               </>
             )}

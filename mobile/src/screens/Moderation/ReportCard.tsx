@@ -31,7 +31,9 @@ export function ReportCard({ league, content }: { league: League; content: Repor
         createdAt={createdAt}
         body={body}
         image={image}
-        menuButton={<InlineIconButton icon={Ellipsis} label="More options" onPress={() => openMenu(content)} />}
+        menuButton={
+          <InlineIconButton icon={Ellipsis} label="More options" onPress={() => openMenu(content)} />
+        }
       >
         <View className="gap-2 rounded-control border border-negativeOutline bg-negativeTint px-3 py-2.5">
           {reports.map(({ reporterId, reason }) => (
@@ -54,12 +56,24 @@ export function ReportCard({ league, content }: { league: League; content: Repor
             variant="secondary"
             label={`Keep ${type}`}
             isLoading={dismissal.isLoading}
-            onPress={() => showResult(dismissReports({ leagueId: league.id, contentId: id }), 'Report dismissed')}
+            onPress={() =>
+              showResult(dismissReports({ leagueId: league.id, contentId: id }), 'Report dismissed')
+            }
           />
-          <Button size="small" variant="destructive" label={`Remove ${type}`} onPress={() => setIsRemovalOpen(true)} />
+          <Button
+            size="small"
+            variant="destructive"
+            label={`Remove ${type}`}
+            onPress={() => setIsRemovalOpen(true)}
+          />
         </View>
       </MemberPostCard>
-      <RemoveContentSheet leagueId={league.id} content={content} isOpen={isRemovalOpen} onClose={() => setIsRemovalOpen(false)} />
+      <RemoveContentSheet
+        leagueId={league.id}
+        content={content}
+        isOpen={isRemovalOpen}
+        onClose={() => setIsRemovalOpen(false)}
+      />
       {menu}
     </View>
   );

@@ -24,9 +24,14 @@ export function ReportsScreen({ route }: StaticScreenProps<{ leagueId: string }>
         {({ items }) => (
           <ScrollContent refreshControl={refreshControl}>
             {items.length === 0 && (
-              <EmptyState icon={ShieldCheck} title="Nothing to review" message="When a member reports a post, comment or message, it waits for you here." />
+              <EmptyState
+                icon={ShieldCheck}
+                title="Nothing to review"
+                message="When a member reports a post, comment or message, it waits for you here."
+              />
             )}
-            {league && items.map(content => <ReportCard key={content.id} league={league} content={content} />)}
+            {league &&
+              items.map(content => <ReportCard key={content.id} league={league} content={content} />)}
           </ScrollContent>
         )}
       </QueryView>

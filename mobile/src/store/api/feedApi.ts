@@ -8,8 +8,7 @@ export interface ThreadArguments extends LeagueArguments {
   threadId: string;
 }
 
-/** Another domain's query provides `CommentCounts` if it shows how many comments a trade has. */
-export const feedApi = api.enhanceEndpoints({ addTagTypes: ['CommentCounts'] }).injectEndpoints({
+export const feedApi = api.injectEndpoints({
   endpoints: build => ({
     listPosts: build.infiniteQuery<Page<Post>, LeagueArguments, string | null>({
       infiniteQueryOptions: { initialPageParam: null, getNextPageParam: page => page.nextCursor },

@@ -7,10 +7,11 @@ type ReportedContentRow = Omit<ReportedContent, 'image'> & { image: StoredImage 
 
 /** Everything that members have written in league $1 and that is not removed. */
 const MEMBER_CONTENT = `(
-  SELECT 'post' AS type, id, author_id, body, image_id FROM posts
+  SELECT 'post' AS type, id, author_id, body, image_id, created_at FROM posts
   WHERE league_id = $1 AND deleted_at IS NULL AND kind = 'user'
   UNION ALL
-  SELECT 'comment', id, author_id, body, NULL FROM comments WHERE league_id = $1 AND deleted_at IS NULL
+  SELECT 'comment', id, author_id, body, NULL, created_at FROM comments
+  WHERE league_id = $1 AND deleted_at IS NULL
 ) AS content`;
 
 export async function findContentAuthorId(
@@ -58,7 +59,7 @@ export async function insertReport(
 export function listReportedContent(database: Database, leagueId: string): Promise<ReportedContentRow[]> {
   return queryRows(
     database,
-    `SELECT type, content.id, author_id, body, image_summaries.summary AS image, reported.reports, last_reported_at
+    `SELECT type, content.id, author_id, body, image_summaries.summary AS image, created_at, reported.reports
      FROM (
        SELECT content_id, max(created_at) AS last_reported_at,
          json_agg(json_build_object('reporterId', reporter_id, 'reason', reason) ORDER BY created_at) AS reports

@@ -3,6 +3,7 @@ import type { Context } from '../../context';
 import type { Routers } from '../../feature';
 import { requireCommissioner } from '../../http/authorization';
 import { parseId, parseInput } from '../../http/input';
+import { signAvatar } from '../account/avatars';
 import { signImage } from '../images/imageUrls';
 import { deleteBlock, listBlockedUsers } from './blockQueries';
 import { blockUser, reportContent } from './moderation';
@@ -32,7 +33,8 @@ export function registerRoutes(routers: Routers, context: Context): void {
   });
 
   routers.user.get('/me/blocks', async (_request, response) => {
-    response.json({ items: await listBlockedUsers(pool, response.locals.user.id) });
+    const users = await listBlockedUsers(pool, response.locals.user.id);
+    response.json({ items: users.map(user => signAvatar(context, user)) });
   });
 
   routers.user.delete('/me/blocks/:userId', async (request, response) => {
