@@ -13,3 +13,9 @@ CREATE TABLE player_tables (
   -- A PlayerTable. It has about 100 kB of JSON, so it is compressed once instead of for each request.
   gzipped_json bytea NOT NULL
 );
+
+ALTER TABLE roster_stints
+  -- The manager's team in end_year.
+  ADD COLUMN last_team_id uuid NOT NULL,
+  -- An Acquisition; null if the platform has no record of the move that started the stint.
+  ADD COLUMN acquisition jsonb;

@@ -1,8 +1,8 @@
 CREATE TABLE league_valuations (
   league_id uuid PRIMARY KEY REFERENCES leagues ON DELETE CASCADE,
-  calculated_at timestamptz NOT NULL,
-  -- Identifies the NFL data that the calculation read; null if it used only the league's own scores.
-  nfl_data_version text
+  -- The market of the newest season.
+  market text NOT NULL,
+  calculated_at timestamptz NOT NULL
 );
 
 -- This week's values. A player without a row is worth 0.

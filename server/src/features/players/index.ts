@@ -1,3 +1,5 @@
 import type { Feature } from '../../feature';
+import { registerRoutes } from './routes';
 
-export const playersFeature: Feature = {};
+/** A season's stats include its values, so `valuesFeature` recalculates both. */
+export const playersFeature: Feature = { registerRoutes };

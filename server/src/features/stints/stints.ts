@@ -1,27 +1,31 @@
+import type { StintRange } from '@rafters/contracts/players';
 import { groupBy, sortBy } from 'es-toolkit';
 
 export interface WeeklyRoster {
   managerId: string;
+  teamId: string;
   year: number;
   week: number;
   playerIds: string[];
 }
 
-export interface Stint {
+export interface Stint extends StintRange {
   playerId: string;
   managerId: string;
-  startYear: number;
-  startWeek: number;
-  endYear: number;
-  endWeek: number;
+  lastTeamId: string;
   weekCount: number;
+}
+
+/** Returns a number that orders weeks across seasons. */
+export function toWeekOrdinal(year: number, week: number): number {
+  return year * 100 + week;
 }
 
 function calculateManagerStints(rosters: WeeklyRoster[]): Stint[] {
   const stints: Stint[] = [];
   let previousStintsByPlayer = new Map<string, Stint>();
 
-  for (const { managerId, year, week, playerIds } of sortBy(rosters, ['year', 'week'])) {
+  for (const { managerId, teamId, year, week, playerIds } of sortBy(rosters, ['year', 'week'])) {
     const stintsByPlayer = new Map<string, Stint>();
     for (const playerId of playerIds) {
       let stint = previousStintsByPlayer.get(playerId);
@@ -29,6 +33,7 @@ function calculateManagerStints(rosters: WeeklyRoster[]): Stint[] {
         stint = {
           playerId,
           managerId,
+          lastTeamId: teamId,
           startYear: year,
           startWeek: week,
           endYear: year,
@@ -37,6 +42,7 @@ function calculateManagerStints(rosters: WeeklyRoster[]): Stint[] {
         };
         stints.push(stint);
       }
+      stint.lastTeamId = teamId;
       stint.endYear = year;
       stint.endWeek = week;
       stint.weekCount += 1;

@@ -1,3 +1,7 @@
 import type { Feature } from '../../feature';
+import { prepareLeagueValues, refreshLeagueValuesJob, weeklyValuesJob } from './jobs';
 
-export const valuesFeature: Feature = {};
+export const valuesFeature: Feature = {
+  jobs: [refreshLeagueValuesJob, weeklyValuesJob],
+  recalculateLeague: prepareLeagueValues,
+};

@@ -1,0 +1,48 @@
+import type { CareerGame, CareerStint, PlayerCareer, StintRange } from '@rafters/contracts/players';
+import { round, sumBy } from 'es-toolkit';
+import type { NflWeek } from '../../platforms/nflDataSource';
+import { toWeekOrdinal } from '../stints/stints';
+import type { WeeklyPoints } from './weeklyPoints';
+
+export type StoredStint = Omit<CareerStint, 'points' | 'pointsPerGame'>;
+
+export interface StoredSeasonPoints {
+  year: number;
+  weeklyPoints: WeeklyPoints;
+}
+
+function containsWeek(stint: StintRange, { year, week }: NflWeek): boolean {
+  const ordinal = toWeekOrdinal(year, week);
+  return (
+    toWeekOrdinal(stint.startYear, stint.startWeek) <= ordinal &&
+    ordinal <= toWeekOrdinal(stint.endYear, stint.endWeek)
+  );
+}
+
+/** Assigns each played week to its stint, and totals each stint. */
+export function summarizeCareer(
+  stints: StoredStint[],
+  seasons: StoredSeasonPoints[],
+): Pick<PlayerCareer, 'stints' | 'games'> {
+  const games = seasons.flatMap(({ year, weeklyPoints }) =>
+    weeklyPoints.flatMap((points, weekIndex): CareerGame | [] => {
+      if (points === null) return [];
+      const week = weekIndex + 1;
+      const stintIndex = stints.findIndex(stint => containsWeek(stint, { year, week }));
+      return { year, week, points, stintIndex: stintIndex === -1 ? null : stintIndex };
+    }),
+  );
+
+  return {
+    games,
+    stints: stints.map(stint => {
+      const stintGames = games.filter(game => containsWeek(stint, game));
+      const points = sumBy(stintGames, game => game.points);
+      return {
+        ...stint,
+        points: round(points, 2),
+        pointsPerGame: stintGames.length > 0 ? round(points / stintGames.length, 2) : null,
+      };
+    }),
+  };
+}
