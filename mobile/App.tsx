@@ -27,7 +27,7 @@ export function App({ services, apiUrl }: AppProps): ReactElement {
         <Provider store={store}>
           <SafeAreaProvider initialMetrics={initialWindowMetrics}>
             <ThemeProvider>
-              <ErrorBoundary FallbackComponent={CrashScreen}>
+              <ErrorBoundary FallbackComponent={CrashScreen} onError={services.crashReports.reportError}>
                 <RootNavigator />
               </ErrorBoundary>
               <ToastOverlay />

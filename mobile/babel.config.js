@@ -3,6 +3,6 @@ module.exports = {
   plugins: [
     // zod uses `export * as`.
     '@babel/plugin-transform-export-namespace-from',
-    ['transform-inline-environment-variables', { include: ['RAFTERS_API_URL'] }],
+    ['transform-inline-environment-variables', { include: ['RAFTERS_API_URL', 'RAFTERS_SENTRY_DSN'] }],
   ],
 };

@@ -1,4 +1,5 @@
 import type { DeviceServices, KeyValueStorage } from '../../mobile/src/services/deviceServices';
+import { createFakeBilling } from '../../test/fakes/stores/fakeBilling';
 import { browserImagePicker } from './browserImagePicker';
 
 const TOKEN_KEY = 'token';
@@ -40,6 +41,13 @@ export function createBrowserServices(): DeviceServices {
     network: { watchConnection },
     imagePicker: browserImagePicker,
     permissions: { async requestNotifications() {} },
+    links: {
+      watchLinks: () => () => {},
+      openUrl: async url => alert(`A phone would open:\n\n${url}`),
+      openSignInPage: async url => (await fetch(url, { headers: { Accept: 'application/json' } })).json(),
+    },
+    billing: createFakeBilling(),
+    crashReports: { recordNavigation() {}, recordFailedCall() {}, reportError() {} },
     haptics: { playEffect() {} },
     sharing: {
       shareText: async text => alert(`A phone would share:\n\n${text}`),

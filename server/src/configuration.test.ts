@@ -1,3 +1,4 @@
+import { generateKeyPairSync } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { parseConfiguration } from './configuration';
 
@@ -22,5 +23,35 @@ test('describes an invalid secret without repeating it', () => {
 test('removes the trailing slash of a URL', () => {
   expect(parseConfiguration({ ...ENVIRONMENT, PUBLIC_URL: 'https://rafters.test/' }).PUBLIC_URL).toBe(
     'https://rafters.test',
+  );
+});
+
+test('names the missing variable of a partly configured service', () => {
+  expect(() => parseConfiguration({ ...ENVIRONMENT, GOOGLE_CLIENT_ID: 'rafters' })).toThrow(
+    new Error('Invalid configuration: GOOGLE_CLIENT_SECRET is not set'),
+  );
+});
+
+const EC_KEY = generateKeyPairSync('ec', { namedCurve: 'P-256' }).privateKey.export({
+  type: 'pkcs8',
+  format: 'pem',
+});
+
+test('accepts a private key with escaped line breaks', () => {
+  const { appStore } = parseConfiguration({
+    ...ENVIRONMENT,
+    APP_STORE_ISSUER_ID: 'issuer',
+    APP_STORE_KEY_ID: 'key',
+    APP_STORE_PRIVATE_KEY: EC_KEY.replaceAll('\n', '\\n'),
+  });
+
+  expect(appStore.APP_STORE_PRIVATE_KEY).toBe(EC_KEY);
+});
+
+test('refuses a private key of the wrong type', () => {
+  const googlePlay = { GOOGLE_PLAY_CLIENT_EMAIL: 'billing@rafters.test', GOOGLE_PLAY_PRIVATE_KEY: EC_KEY };
+
+  expect(() => parseConfiguration({ ...ENVIRONMENT, ...googlePlay })).toThrow(
+    'GOOGLE_PLAY_PRIVATE_KEY must be an RSA private key in PEM format',
   );
 });

@@ -1,6 +1,8 @@
 import type { Session } from '@rafters/contracts/auth';
 import type { DeviceServices, KeyValueStorage } from '../../mobile/src/services/deviceServices';
+import { createFakeBilling } from '../fakes/stores/fakeBilling';
 import { createTestImagePicker } from './testImagePicker';
+import { createTestLinks } from './testLinks';
 
 export type TestDevice = ReturnType<typeof createTestDevice>;
 
@@ -22,6 +24,8 @@ export function createTestDevice(session?: Session) {
   const sharedTexts: string[] = [];
   const sharedFiles: { fileName: string; content: unknown }[] = [];
   const imagePicker = createTestImagePicker();
+  const links = createTestLinks();
+  const billing = createFakeBilling();
   let token = session?.token ?? null;
   let isConnected = true;
 
@@ -40,7 +44,10 @@ export function createTestDevice(session?: Session) {
       },
     },
     imagePicker,
+    links,
+    billing,
     permissions: { requestNotifications: jest.fn(async () => {}) },
+    crashReports: { recordNavigation() {}, recordFailedCall() {}, reportError() {} },
     haptics: { playEffect() {} },
     sharing: {
       shareText: async text => void sharedTexts.push(text),
@@ -55,6 +62,8 @@ export function createTestDevice(session?: Session) {
     sharedTexts,
     sharedFiles,
     imagePicker,
+    links,
+    billing,
     setConnected(newIsConnected: boolean) {
       isConnected = newIsConnected;
       connectionListeners.forEach(listener => listener(isConnected));

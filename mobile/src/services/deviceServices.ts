@@ -1,5 +1,7 @@
 import type { AsyncStorage } from '@react-native-async-storage/async-storage';
 import type { View } from 'react-native';
+import type { Billing } from './billing';
+import type { CrashReports } from './crashReports';
 import type { ImagePicker } from './imagePicker';
 
 export type Unsubscribe = () => void;
@@ -40,6 +42,14 @@ export interface Permissions {
   requestNotifications(): Promise<void>;
 }
 
+export interface Links {
+  /** Calls `listener` with the `rafters://` link that launched the app, if any, and with each later one. */
+  watchLinks(listener: (url: string) => void): Unsubscribe;
+  openUrl(url: string): Promise<void>;
+  /** Opens the system browser. iOS resolves with the return link. Android resolves with null, and delivers it to `watchLinks`. */
+  openSignInPage(url: string): Promise<string | null>;
+}
+
 /** Everything that the app needs from the phone. The entry point passes it to `App`. */
 export interface DeviceServices {
   storage: KeyValueStorage;
@@ -49,4 +59,7 @@ export interface DeviceServices {
   sharing: Sharing;
   imagePicker: ImagePicker;
   permissions: Permissions;
+  links: Links;
+  billing: Billing;
+  crashReports: CrashReports;
 }

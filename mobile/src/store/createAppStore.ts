@@ -1,5 +1,6 @@
 import { configureStore, type Store } from '@reduxjs/toolkit';
 import type { DeviceServices } from '../services/deviceServices';
+import { recordFailedEvents, recordFailedRequests } from '../services/failedCalls';
 import { createHttpClient } from '../services/httpClient';
 import { createSocketClient } from '../services/socketClient';
 import { api } from './api/api';
@@ -12,8 +13,8 @@ export function createAppStore(services: DeviceServices, apiUrl: string): AppSto
   const dependencies: StoreDependencies = {
     apiUrl,
     services,
-    http: createHttpClient(apiUrl),
-    socket: createSocketClient(apiUrl),
+    http: recordFailedRequests(createHttpClient(apiUrl), services.crashReports),
+    socket: recordFailedEvents(createSocketClient(apiUrl), services.crashReports),
     watchState(selectValue, listener) {
       let previousValue = selectValue(store.getState());
       return store.subscribe(() => {

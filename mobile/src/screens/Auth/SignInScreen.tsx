@@ -13,6 +13,7 @@ import { AppText } from '../../components/Text/AppText';
 import { getErrorMessage } from '../../services/apiFailure';
 import { useRequestCodeMutation } from '../../store/api/accountApi';
 import { SignInArtwork } from './SignInArtwork';
+import { SocialSignIn } from './SocialSignIn';
 
 const BACKDROP = (
   <>
@@ -56,6 +57,7 @@ export function SignInScreen(): ReactElement {
         onPress={submitEmail}
         isLoading={request.isLoading}
       />
+      <SocialSignIn />
       <AppText variant="caption" color="foregroundSecondary" className="py-1 text-center">
         {`No password. We e-mail you a ${SIGN_IN_CODE_LENGTH}-digit code.`}
       </AppText>

@@ -1,8 +1,12 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
 import type { DeviceServices } from '../deviceServices';
+import { nativeBilling } from './billing';
+import { getSentryDsn } from './buildSettings';
+import { startCrashReports } from './crashReports';
 import { nativeHaptics } from './haptics';
 import { nativeImagePicker } from './imagePicker';
+import { nativeLinks } from './links';
 import { nativePermissions } from './permissions';
 import { nativeSharing } from './sharing';
 import { keychainTokenStorage } from './tokenStorage';
@@ -12,6 +16,7 @@ export function createNativeServices(): DeviceServices {
   NetInfo.configure({ reachabilityShouldRun: () => false });
 
   return {
+    crashReports: startCrashReports(getSentryDsn()),
     storage: createAsyncStorage('rafters'),
     tokenStorage: keychainTokenStorage,
     network: {
@@ -21,5 +26,7 @@ export function createNativeServices(): DeviceServices {
     sharing: nativeSharing,
     imagePicker: nativeImagePicker,
     permissions: nativePermissions,
+    links: nativeLinks,
+    billing: nativeBilling,
   };
 }

@@ -1,0 +1,36 @@
+import { STORE_NAMES, type Purchases } from '@rafters/contracts/purchases';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Touchable } from '../../components/Button/Touchable';
+import { AppText } from '../../components/Text/AppText';
+import { useServices } from '../../services/servicesContext';
+
+function LegalLink({ label, url }: { label: string; url: string | null }): ReactElement | null {
+  const { links } = useServices();
+  if (!url) return null;
+  return (
+    <Touchable role="link" onPress={() => links.openUrl(url)} className="min-h-11 justify-center px-3">
+      <AppText variant="captionStrong" color="primaryText">
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+/** Both stores require the renewal terms and these links beside a subscription offer. */
+export function SubscriptionTerms({ purchases }: { purchases: Purchases }): ReactElement {
+  const { billing } = useServices();
+  const { entitlement, termsUrl, privacyPolicyUrl } = purchases;
+  const storeName = STORE_NAMES[entitlement?.isActive ? entitlement.store : billing.store];
+  return (
+    <View className="items-center px-2">
+      <AppText variant="caption" color="foregroundSecondary" className="text-center">
+        {`Supporter renews every year until you cancel it in ${storeName}. Deleting your Rafters account doesn't cancel it.`}
+      </AppText>
+      <View className="flex-row flex-wrap justify-center">
+        <LegalLink label="Terms of Use" url={termsUrl} />
+        <LegalLink label="Privacy Policy" url={privacyPolicyUrl} />
+      </View>
+    </View>
+  );
+}
