@@ -1,10 +1,11 @@
 import { defineConfig } from 'vitest/config';
 
-function defineProject(name: string, include: string[], timeoutMs: number) {
+function defineProject(name: string, include: string[], timeoutMs: number, globalSetup: string[] = []) {
   return {
     test: {
       name,
       include,
+ globalSetup,
       testTimeout: timeoutMs,
       hookTimeout: timeoutMs,
       setupFiles: ['test/support/setUpVitest.ts'],
@@ -20,7 +21,7 @@ export default defineConfig({
       defineProject('server', ['{server,contracts}/src/**/*.test.ts', 'test/access/**/*.test.ts'], 60_000),
       defineProject('browser', ['test/browser/**/*.test.ts'], 400_000),
       defineProject('recordings', ['test/recordings/**/*.test.ts'], 240_000),
-      defineProject('faults', ['test/faults/**/*.test.ts'], 180_000),
+      defineProject('faults', ['test/faults/**/*.test.ts'], 180_000, ['test/faults/buildBeforeTests.ts']),
     ],
   },
 });

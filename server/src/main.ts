@@ -9,6 +9,8 @@ const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../migrations', import.meta.
 
 async function main(): Promise<void> {
   const logger = pino();
+  // pg-boss leaves some of its timers' queries unawaited. A database outage must not end the process.
+  process.on('unhandledRejection', error => logger.error({ err: error }, 'Unhandled rejection'));
   const dependencies = await createDependencies(parseConfiguration(process.env), logger);
   await migrateDatabase(dependencies.pool, MIGRATIONS_DIRECTORY);
   const server = await createServer(dependencies);

@@ -4,8 +4,8 @@ import { add, type Duration } from 'date-fns';
 export const TEST_START_TIME = new Date('2026-11-18T17:00:00Z');
 
 /** A clock that moves only when told to. */
-export function createTestClock() {
-  let now = TEST_START_TIME;
+export function createTestClock(startTime = TEST_START_TIME) {
+  let now = startTime;
   return {
     getNow: () => now,
     setTime(time: Date | string) {

@@ -19,6 +19,8 @@ import { createTestClock } from './testClock';
 export const MIGRATIONS_DIRECTORY = 'server/migrations';
 
 export interface TestServerOptions {
+  /** The default is `TEST_START_TIME`. */
+  startTime?: Date;
   environment?: Record<string, string>;
   requestPolicy?: Partial<RequestPolicy>;
   dependencies?: Partial<ServerDependencies>;
@@ -41,7 +43,7 @@ function withoutSchedules(queue: JobQueue): JobQueue {
 
 /** Starts the real server on a temporary database, with the fake platforms, a loopback SMTP server and a manual clock. */
 export async function startTestServer(options: TestServerOptions = {}) {
-  const clock = createTestClock();
+  const clock = createTestClock(options.startTime);
   const database = await createTemporaryDatabase();
   const [platforms, smtp] = await Promise.all([startFakePlatforms(clock.getNow()), startFakeSmtpServer()]);
   const environment = {
@@ -146,6 +148,7 @@ export async function startTestServer(options: TestServerOptions = {}) {
     addSleeperLeague,
     createLeague,
     startInstance,
+    stopInstance: () => instance.stop(),
     /** Stops the first instance, awaits `whileStopped`, and starts it again on the same port. */
     async restartInstance(whileStopped?: () => unknown) {
       await instance.stop();
