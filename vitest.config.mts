@@ -5,7 +5,7 @@ function defineProject(name: string, include: string[], timeoutMs: number, globa
     test: {
       name,
       include,
- globalSetup,
+      globalSetup,
       testTimeout: timeoutMs,
       hookTimeout: timeoutMs,
       setupFiles: ['test/support/setUpVitest.ts'],

@@ -5,6 +5,7 @@ import {
   linkLeague,
   type TestUser,
 } from '../../test/support/leagueActions';
+import { waitForValuation } from '../../test/support/valuation';
 import type { DevelopmentServer } from '../developmentServer';
 import { TEST_LOGINS } from '../testLogins';
 import type { DemoSources } from './demoSources';
@@ -40,5 +41,6 @@ export async function importDemoLeagues(server: DevelopmentServer, sources: Demo
   const dynasty = await importLeague(sources.dynasty, [commissioner, member, ...otherMembers]);
   const redraft = await importLeague(sources.redraft, [member, commissioner]);
   await joinLeague(guest, dynasty.league);
+  await waitForValuation(server.context.pool);
   return { server, commissioner, member, guest, dynasty, redraft };
 }

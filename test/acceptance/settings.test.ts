@@ -88,7 +88,11 @@ test('exporting shares the league as a JSON file', async () => {
 
   await app.pressControl('Export league');
 
-  await waitFor(() => expect(app.device.sharedFiles).toMatchObject([{ fileName: 'sundaysyndicate.json', content: { seasons: [{ year: 2026 }] } }]));
+  await waitFor(() =>
+    expect(app.device.sharedFiles).toMatchObject([
+      { fileName: 'sundaysyndicate.json', content: { seasons: [{ year: 2026 }] } },
+    ]),
+  );
 });
 
 test('confirming a suggested match joins two managers', async () => {

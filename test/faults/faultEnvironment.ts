@@ -21,7 +21,9 @@ export async function startFaultEnvironment() {
   }
 
   function dropDatabaseConnections() {
-    return pool.query('SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = current_database() AND pid <> pg_backend_pid()');
+    return pool.query(
+      'SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = current_database() AND pid <> pg_backend_pid()',
+    );
   }
 
   return { server, pool, startProcess, dropDatabaseConnections };

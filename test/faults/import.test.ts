@@ -11,21 +11,30 @@ async function prepareImport(seasonCount: number) {
   const environment = await startFaultEnvironment();
   const { server, pool } = environment;
   const { externalLeagueId } = server.addSleeperLeague({ seasonCount });
-  const countRows = async leagueId => mapValues(await takeLeagueSnapshot(pool, leagueId), table => table.row_count);
-  const expectedRowCounts = await countRows((await linkLeague(await server.createUser(), { externalLeagueId })).id);
+  const countRows = async leagueId =>
+    mapValues(await takeLeagueSnapshot(pool, leagueId), table => table.row_count);
+  const expectedRowCounts = await countRows(
+    (await linkLeague(await server.createUser(), { externalLeagueId })).id,
+  );
   const user = await server.createUser();
 
   /** Resolves while the import has stored some seasons and not others. */
   async function startSlowImport() {
     server.platforms.sleeper.setLatency(300);
-    const { body } = await user.post('/leagues', { platform: 'sleeper', externalLeagueId, seasonCount }).expect(201);
-    const storedCount = await waitUntil('a season is stored', async () => (await pool.query('SELECT FROM seasons WHERE league_id = $1', [body.id])).rowCount);
+    const { body } = await user
+      .post('/leagues', { platform: 'sleeper', externalLeagueId, seasonCount })
+      .expect(201);
+    const storedCount = await waitUntil(
+      'a season is stored',
+      async () => (await pool.query('SELECT FROM seasons WHERE league_id = $1', [body.id])).rowCount,
+    );
     expect(storedCount).toBeLessThan(seasonCount);
     return body.id;
   }
 
   async function retryIfFailed(leagueId) {
-    if ((await waitForSync(user, leagueId)).syncState === 'error') await user.post(`/leagues/${leagueId}/syncs`).expect(202);
+    if ((await waitForSync(user, leagueId)).syncState === 'error')
+      await user.post(`/leagues/${leagueId}/syncs`).expect(202);
   }
 
   async function expectCompleteImport(leagueId) {
@@ -36,19 +45,29 @@ async function prepareImport(seasonCount: number) {
   return { ...environment, user, externalLeagueId, startSlowImport, retryIfFailed, expectCompleteImport };
 }
 
-test.each(['SIGKILL', 'SIGTERM'] as const)('an import that %s interrupts finishes after a restart', async signal => {
-  const { startProcess, startSlowImport, expectCompleteImport } = await prepareImport(5);
-  const serverProcess = await startProcess();
-  const leagueId = await startSlowImport();
+test.each(['SIGKILL', 'SIGTERM'] as const)(
+  'an import that %s interrupts finishes after a restart',
+  async signal => {
+    const { startProcess, startSlowImport, expectCompleteImport } = await prepareImport(5);
+    const serverProcess = await startProcess();
+    const leagueId = await startSlowImport();
 
-  await serverProcess.stop(signal);
-  await startProcess();
+    await serverProcess.stop(signal);
+    await startProcess();
 
-  await expectCompleteImport(leagueId);
-});
+    await expectCompleteImport(leagueId);
+  },
+);
 
 test('an import that loses its database connections leaves `syncing`, and completes', async () => {
-  const { user, startProcess, startSlowImport, dropDatabaseConnections, retryIfFailed, expectCompleteImport } = await prepareImport(5);
+  const {
+    user,
+    startProcess,
+    startSlowImport,
+    dropDatabaseConnections,
+    retryIfFailed,
+    expectCompleteImport,
+  } = await prepareImport(5);
   await startProcess();
   const leagueId = await startSlowImport();
 
@@ -66,7 +85,8 @@ test.each([
   ['truncatedJson', 'platform_malformed_response'],
   ['noResponse', 'platform_timeout'],
 ])('the platform fault %s ends in %s, and a retry completes the import', async (faultName, syncErrorCode) => {
-  const { server, user, externalLeagueId, startProcess, retryIfFailed, expectCompleteImport } = await prepareImport(2);
+  const { server, user, externalLeagueId, startProcess, retryIfFailed, expectCompleteImport } =
+    await prepareImport(2);
   await startProcess();
   server.platforms.sleeper.overrideResponses(/matchups\/3$/, FAULTS[faultName]);
 

@@ -27,8 +27,12 @@ test('SIGTERM finishes a running request and exits with code 0', async () => {
   const serverProcess = await startProcess();
   await user.connectSocket();
   sleeper.setLatency(1000);
-  const status = user.post('/league-searches', { platform: 'sleeper', query: externalLeagueId }).then(response => response.status);
-  await waitUntil('the request reaches the platform', () => sleeper.requestUrls.some(url => url.includes(externalLeagueId)));
+  const status = user
+    .post('/league-searches', { platform: 'sleeper', query: externalLeagueId })
+    .then(response => response.status);
+  await waitUntil('the request reaches the platform', () =>
+    sleeper.requestUrls.some(url => url.includes(externalLeagueId)),
+  );
 
   const exitCode = await serverProcess.stop('SIGTERM');
 

@@ -10,7 +10,10 @@ export function buildServer() {
 
 /** Runs the output of `buildServer`, as `npm start` does, and resolves once it listens. */
 export async function startServerProcess(environment: Record<string, string>) {
-  const child = spawn(process.execPath, ['server/dist/main.js'], { env: environment, stdio: ['ignore', 'pipe', 'inherit'] });
+  const child = spawn(process.execPath, ['server/dist/main.js'], {
+    env: environment,
+    stdio: ['ignore', 'pipe', 'inherit'],
+  });
   const exit = once(child, 'exit');
   const url = await new Promise<string>((resolve, reject) => {
     createInterface(child.stdout).on('line', line => {
@@ -18,7 +21,9 @@ export async function startServerProcess(environment: Record<string, string>) {
       if (entry.msg === 'Listening') resolve(entry.url);
       if (process.env.LOG_LEVEL) console.log(line);
     });
-    exit.then(([exitCode]) => reject(new Error(`The server exited with code ${exitCode} before it listened`)));
+    exit.then(([exitCode]) =>
+      reject(new Error(`The server exited with code ${exitCode} before it listened`)),
+    );
   });
 
   return {

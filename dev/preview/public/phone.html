@@ -24,6 +24,13 @@
       textarea {
         outline: none;
       }
+      /* On a phone, a multiline input grows with its text and a switch keeps its thumb colour. */
+      textarea {
+        field-sizing: content;
+      }
+      div:has(> input[role='switch']) > div:nth-child(2) {
+        background-color: #fff !important;
+      }
     </style>
   </head>
   <body>

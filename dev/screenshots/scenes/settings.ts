@@ -7,7 +7,12 @@ export async function captureSettings({ openApp, captureScreen, commissioner }: 
   await pressControl(page, 'Settings');
   await waitForText(page, 'Re-sync');
   await captureScreen(page, 'commissioner');
-  for (const [controlName, fileName] of [['Edit profile', 'profile'], ['Unlink league', 'unlink'], ['Sign out', 'sign-out'], ['Delete account', 'delete-account']]) {
+  for (const [controlName, fileName] of [
+    ['Edit profile', 'profile'],
+    ['Unlink league', 'unlink'],
+    ['Sign out', 'sign-out'],
+    ['Delete account', 'delete-account'],
+  ]) {
     await pressControl(page, controlName);
     await captureScreen(page, fileName);
     await pressControl(page, 'Close');
@@ -27,7 +32,9 @@ export async function captureMembers({ openApp, captureScreen, commissioner }: S
 
 export async function captureManagerMatching({ openApp, captureScreen, server }: SceneContext) {
   const source = generateLeague(server.platforms.world, { seed: 404, teamCount: 8, seasonCount: 3 });
-  source.seasons[0].teams.slice(0, 3).forEach((team, index) => (team.owner = { id: `9${index}`, name: `${team.owner!.name}old` }));
+  source.seasons[0].teams
+    .slice(0, 3)
+    .forEach((team, index) => (team.owner = { id: `9${index}`, name: `${team.owner!.name}old` }));
   const user = await createSignedInUser(server, 'historian@rafters.test', 'Alex');
   await linkLeague(user, { externalLeagueId: server.platforms.sleeper.addLeague(source) });
 

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import type { ColorToken } from '../../theme/colors';
 import { AppText } from './AppText';
 
-const POSITION_COLORS: Record<Position, ColorToken> = {
+export const POSITION_COLORS: Record<Position, ColorToken> = {
   QB: 'positionQB',
   RB: 'positionRB',
   WR: 'positionWR',

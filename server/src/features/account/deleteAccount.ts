@@ -7,6 +7,7 @@ import { runInTransaction } from '../../database/transaction';
 import { listMemberLeagueIds } from '../leagues/access';
 import { listMembers } from '../leagues/membershipQueries';
 import { deleteLeague, lockLeague, transferCommissionerRole } from '../members/queries';
+import { revokeSocialAuthorizations } from '../socialLogin/identities';
 
 /** If the user is the league's commissioner, passes the role to its earliest member, or deletes a league without one. */
 async function resignFromLeague(transaction: PoolClient, leagueId: string, userId: string): Promise<void> {
@@ -18,7 +19,9 @@ async function resignFromLeague(transaction: PoolClient, leagueId: string, userI
 }
 
 /** Deletes the user at once. Foreign keys remove their content. */
-export async function deleteAccount({ pool, realtime }: Context, user: User): Promise<void> {
+export async function deleteAccount(context: Context, user: User): Promise<void> {
+  const { pool, realtime } = context;
+  await revokeSocialAuthorizations(context, user.id);
   const leagueIds = await listMemberLeagueIds(pool, user.id);
   await runInTransaction(pool, async transaction => {
     // A fixed lock order prevents a deadlock between two deletions.
