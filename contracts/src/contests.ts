@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idSchema, yearSchema } from './http';
+import { yearSchema } from './http';
 import type { ServerEvent } from './socketEvents';
 import { createTextSchema } from './text';
 
@@ -39,8 +39,6 @@ const optionsSchema = z
   .refine(hasNoDuplicates, 'Two answers are the same.');
 
 const customQuestionSchema = z.object({
-  /** Absent for a new question. */
-  questionId: idSchema.toLowerCase().optional(),
   prompt: createTextSchema('A question', MAX_PROMPT_LENGTH),
   options: optionsSchema.default([]),
 });
@@ -64,8 +62,8 @@ export const contestRequestSchema = z.discriminatedUnion('type', [
         .array(customQuestionSchema)
         .max(MAX_CUSTOM_QUESTION_COUNT, `You can add up to ${MAX_CUSTOM_QUESTION_COUNT} questions.`)
         .refine(
-          questions => hasNoDuplicates(questions.flatMap(question => question.questionId ?? [])),
-          'A question is listed twice.',
+          questions => hasNoDuplicates(questions.map(question => question.prompt)),
+          'Two questions are the same.',
         )
         .default([]),
     })
@@ -79,6 +77,7 @@ export type ContestRequest = z.output<typeof contestRequestSchema>;
 
 export interface Contest {
   id: string;
+  leagueId: string;
   year: number;
   type: ContestType;
   /** Null unless `type` is `weekly`. */

@@ -8,7 +8,7 @@ export const PREDICTIONS_WEEK = 0;
 
 export interface MemberPoints {
   userId: string;
-  /** A week is absent until one of the member's picks in it is settled. */
+  /** A week is absent until the member scores in it. */
   pointsByWeek: Record<number, number>;
 }
 
@@ -41,7 +41,7 @@ export interface LeaderboardRow {
   rankChange: number | null;
 }
 
-/** Returns the weeks with a settled pick, in order. `PREDICTIONS_WEEK` is not one of them. */
+/** Returns the weeks in which someone has scored, in order. `PREDICTIONS_WEEK` is not one of them. */
 export function listScoredWeeks(members: MemberPoints[]): number[] {
   const weeks = new Set(members.flatMap(member => Object.keys(member.pointsByWeek).map(Number)));
   weeks.delete(PREDICTIONS_WEEK);

@@ -85,6 +85,8 @@ export interface WeeklyGame extends Lock, PickSummary {
 export interface WeekSelection {
   /** Empty until the NFL has published the season's schedule. */
   weeks: number[];
+  currentWeek: number;
+  /** The week of the board's games. */
   week: number;
 }
 

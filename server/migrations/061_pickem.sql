@@ -7,7 +7,7 @@ CREATE TABLE contests (
   matchup_source text CHECK (matchup_source IN ('league', 'nfl')),
   first_week integer NOT NULL,
   CHECK ((type = 'weekly') = (matchup_source IS NOT NULL)),
-  UNIQUE (league_id, year, type)
+  CONSTRAINT contests_one_per_type_and_year UNIQUE (league_id, year, type)
 );
 
 -- What each weekly contest offers to pick. A choice is an NFL team's code or a league team's id.
@@ -88,6 +88,11 @@ CREATE TABLE prediction_picks (
   PRIMARY KEY (question_id, user_id)
 );
 CREATE INDEX ON prediction_picks (user_id);
+
+-- Follows manager merges for a pick or answer of a question without options.
+CREATE FUNCTION resolve_choice(choice text, options text[]) RETURNS text LANGUAGE sql STABLE AS $$
+  SELECT CASE WHEN options = '{}' THEN coalesce(resolve_manager_id(choice::uuid)::text, choice) ELSE choice END
+$$;
 
 -- Recounted from the picks by each settlement. Predictions have week 0.
 CREATE TABLE pick_scores (

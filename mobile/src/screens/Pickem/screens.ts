@@ -1,1 +1,9 @@
-export const PICKEM_SCREENS = {};
+import { ContestEditorScreen } from './ContestEditorScreen';
+import { ContestsScreen } from './ContestsScreen';
+import { SettleQuestionScreen } from './SettleQuestionScreen';
+
+export const PICKEM_SCREENS = {
+  Contests: ContestsScreen,
+  ContestEditor: ContestEditorScreen,
+  SettleQuestion: SettleQuestionScreen,
+};

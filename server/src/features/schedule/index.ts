@@ -1,3 +1,5 @@
 import type { Feature } from '../../feature';
+import { pollGamesJob } from './pollGames';
+import { syncFinishedWeeksJob } from './syncFinishedWeeks';
 
-export const scheduleFeature: Feature = {};
+export const scheduleFeature: Feature = { jobs: [pollGamesJob, syncFinishedWeeksJob] };
