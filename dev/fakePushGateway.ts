@@ -1,14 +1,24 @@
 import type { PushCategory, PushPayload } from '@rafters/contracts/notifications';
+import { debounce } from 'es-toolkit';
 import type { PushGatewayFactory, PushToken } from '../server/src/features/notifications/pushGateway';
 import { createSocketPushGateway } from '../server/src/features/notifications/socketPushGateway';
 
+const LOG_DELAY_MS = 500;
+
 export type FakePushGateway = ReturnType<typeof createFakePushGateway>;
 
-/** Logs each send and keeps it in memory. It also passes it on, so that the Notifications screen works in development. */
+/** Logs sends and keeps them in memory. It also passes them on, so that the Notifications screen works in development. */
 export function createFakePushGateway(context: Parameters<PushGatewayFactory>[0], writeLog = console.log) {
   const socketGateway = createSocketPushGateway(context);
   const tokens: PushToken[] = [];
   const sends: { userId: string; category: PushCategory; payload: PushPayload }[] = [];
+  let loggedCount = 0;
+
+  // One line for a burst, because seeding the demo sends hundreds.
+  const logSends = debounce(({ leagueName, title }: PushPayload) => {
+    writeLog(`Push: ${sends.length - loggedCount} sent, the last in ${leagueName}: ${title}`);
+    loggedCount = sends.length;
+  }, LOG_DELAY_MS);
 
   return {
     tokens,
@@ -18,7 +28,7 @@ export function createFakePushGateway(context: Parameters<PushGatewayFactory>[0]
     },
     send(userId: string, category: PushCategory, payload: PushPayload) {
       sends.push({ userId, category, payload });
-      writeLog(`Push (${category}) to ${userId}: ${payload.title}`);
+      logSends(payload);
       return socketGateway.send(userId, category, payload);
     },
   };

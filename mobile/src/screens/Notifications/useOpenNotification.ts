@@ -1,5 +1,5 @@
 import type { UserNotification } from '@rafters/contracts/notifications';
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useMarkNotificationsReadMutation } from '../../store/api/notificationsApi';
 
 /** Returns a function that marks a notification as read and opens its subject. */
@@ -13,7 +13,7 @@ export function useOpenNotification(): (notification: UserNotification) => void 
       case 'trade':
         return navigation.navigate('TradeDetail', { leagueId, tradeId: subject.id });
       case 'post':
-        return navigation.dispatch(StackActions.push('Post', { leagueId, postId: subject.id }));
+        return navigation.navigate('Post', { leagueId, postId: subject.id });
       case 'reports':
         return navigation.navigate('Reports', { leagueId });
       case 'chat':
