@@ -41,15 +41,28 @@ export interface PowerRanking {
   pointsPerGame: number;
 }
 
+/** Odds run from 0 to 1, and are exactly 0 or 1 only when the outcome is mathematically certain. */
+export interface PlayoffOutlook {
+  odds: number;
+  /** The odds after winning the next game. Null if the team has none left. */
+  oddsAfterWin: number | null;
+  oddsAfterLoss: number | null;
+  /** The mean number of wins at the end of the regular season. */
+  projectedWins: number;
+}
+
 export interface RankedTeam extends Standing {
   /** Null until the team has a finalised regular-season week. */
   power: PowerRanking | null;
+  /** Null outside the regular season, and without a complete schedule. */
+  playoffOutlook: PlayoffOutlook | null;
 }
 
 export interface Rankings {
   year: number;
   playoffTeamCount: number;
   hasMedianGames: boolean;
+  isRegularSeasonOver: boolean;
   weights: PowerMetrics;
   /** In standings order. */
   teams: RankedTeam[];

@@ -6,7 +6,8 @@ import { ScrollContent } from '../../components/Layout/ScrollContent';
 import { useRefreshControl } from '../../components/Layout/useRefreshControl';
 import { ExplanationLink } from '../../components/Sheet/ExplanationLink';
 import { useGetRankingsQuery } from '../../store/api/rankingsApi';
-import { explainPower, explainStandings } from './explanations';
+import { explainOdds, explainPower, explainStandings } from './explanations';
+import { OddsTable } from './OddsTable';
 import { PowerTable } from './PowerTable';
 import { StandingsTable } from './StandingsTable';
 
@@ -17,6 +18,7 @@ const TABLES = {
     explanationTitle: 'How standings work',
     explainTable: explainStandings,
   },
+  Odds: { Table: OddsTable, explanationTitle: 'How odds work', explainTable: explainOdds },
 };
 
 interface RankingsSectionProps {

@@ -12,7 +12,7 @@ import { findDefaultSeason } from '../../utils/seasons';
 import { RankingsSection } from './RankingsSection';
 import { ScoresSection } from './ScoresSection';
 
-const SECTION_NAMES = ['Power', 'Standings', 'Scores'] as const;
+const SECTION_NAMES = ['Power', 'Standings', 'Scores', 'Odds'] as const;
 
 export function RankingsTab({ league }: { league: League }): ReactElement {
   const navigation = useNavigation();

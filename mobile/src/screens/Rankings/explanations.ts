@@ -31,3 +31,26 @@ export function explainStandings({ hasMedianGames, playoffTeamCount }: Rankings)
     { term: 'Playoffs', text: `${playoffTeamCount} teams make the playoffs.` },
   ];
 }
+
+export function explainOdds({ hasMedianGames, playoffTeamCount, teams }: Rankings): Explanation[] {
+  const medianNote = hasMedianGames ? ', including the games against the median' : '';
+  const divisionNote = teams.some(team => team.division) ? 'division winners first, then ' : '';
+  return [
+    {
+      term: 'Odds',
+      text: `After each sync we play the rest of the schedule 10,000 times${medianNote}, and count how often each team gets in.`,
+    },
+    {
+      term: 'Scores',
+      text: "Each team scores around its own average so far. Early in the season that average is pulled towards the league's, because a few weeks prove little.",
+    },
+    {
+      term: 'Who gets in',
+      text: `${playoffTeamCount} teams: ${divisionNote}the best records. Points for breaks ties.`,
+    },
+    {
+      term: '100% and 0%',
+      text: 'Shown only when no results could change it. Anything short of that reads >99% or <1%.',
+    },
+  ];
+}

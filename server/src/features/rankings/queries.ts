@@ -42,7 +42,7 @@ export function listRankedTeams(database: Database, seasonId: string): Promise<R
   return queryRows(
     database,
     `SELECT teams.id AS team_id, teams.external_team_id, teams.manager_id, teams.name, teams.avatar_url,
-       managers.color_index, division, wins, losses, ties, points_for, points_against, standing_rank,
+       managers.color_index, division, wins, losses, ties, points_for, points_against, standing_rank, playoff_outlook,
        (SELECT json_build_object(
           'rank', rank, 'rankChange', rank_change, 'score', score, 'zScores', z_scores,
           'allPlayRecord', all_play_record, 'pointsPerGame', points_per_game)

@@ -20,9 +20,19 @@ export function registerRoutes(routers: Routers, context: Context): void {
   routers.member.get('/rankings', async (request, response) => {
     const { leagueId } = response.locals.access;
     const query = parseInput(yearQuerySchema, request.query);
-    const { id, year, playoffTeamCount, hasMedianGames } = await getSeason(pool, leagueId, query.year);
+    const season = await getSeason(pool, leagueId, query.year);
+    const { id, year, playoffTeamCount, hasMedianGames } = season;
     const [weights, teams] = await Promise.all([getWeights(pool, leagueId), listRankedTeams(pool, id)]);
-    response.json({ year, playoffTeamCount, hasMedianGames, weights, teams } satisfies Rankings);
+    const isRegularSeasonOver =
+      season.status === 'complete' || season.lastFinalWeek >= season.lastRegularWeek;
+    response.json({
+      year,
+      playoffTeamCount,
+      hasMedianGames,
+      isRegularSeasonOver,
+      weights,
+      teams,
+    } satisfies Rankings);
   });
 
   routers.member.put('/ranking-weights', requireCommissioner, async (request, response) => {

@@ -1,0 +1,4 @@
+import type { Feature } from '../../feature';
+import { recalculateOdds } from './recalculation';
+
+export const oddsFeature: Feature = { recalculateLeague: recalculateOdds };
