@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { createTextSchema } from './text';
+import { idSchema } from './http';
+import { createOptionalTextSchema, createTextSchema } from './text';
 
 export const PLATFORMS = ['sleeper', 'espn', 'mfl'] as const;
 export type Platform = (typeof PLATFORMS)[number];
@@ -17,11 +18,19 @@ export const MAX_SEASON_COUNT = 20;
 
 const SEASON_COUNT_MESSAGE = `Choose between 1 and ${MAX_SEASON_COUNT} seasons.`;
 
-export const leagueSearchSchema = z.object({
-  platform: z.enum(PLATFORMS),
-  /** A username, a league ID or a league's URL. */
-  query: createTextSchema('The username or league ID', 300),
-});
+/** A username, a league ID or a league's URL. */
+export const leagueQuerySchema = createOptionalTextSchema('The username or league ID', 300);
+
+export const BLANK_QUERY_MESSAGE = 'Fill this in to find your league.';
+
+export const leagueSearchSchema = z
+  .object({
+    platform: z.enum(PLATFORMS),
+    /** If it is blank, the search lists the leagues of the account in `signInId`. */
+    query: leagueQuerySchema.default(''),
+    signInId: idSchema.optional(),
+  })
+  .refine(search => search.query !== '' || search.signInId !== undefined, BLANK_QUERY_MESSAGE);
 export type LeagueSearch = z.infer<typeof leagueSearchSchema>;
 
 export const linkRequestSchema = z.object({
@@ -31,6 +40,7 @@ export const linkRequestSchema = z.object({
     .int(SEASON_COUNT_MESSAGE)
     .min(1, SEASON_COUNT_MESSAGE)
     .max(MAX_SEASON_COUNT, SEASON_COUNT_MESSAGE),
+  signInId: idSchema.optional(),
 });
 export type LinkRequest = z.infer<typeof linkRequestSchema>;
 
@@ -40,8 +50,9 @@ export interface PlatformLeague {
   name: string;
   avatarUrl: string | null;
   year: number;
-  teamCount: number;
-  format: LeagueFormat;
+  /** `teamCount` and `format` are null where an account's league list lacks them. */
+  teamCount: number | null;
+  format: LeagueFormat | null;
 }
 
 export interface LeagueSearchResult extends PlatformLeague {

@@ -1,12 +1,14 @@
 import type { SeasonStatus } from '@rafters/contracts/leagues';
 import type { Platform, PlatformLeague } from '@rafters/contracts/linking';
-import { requireFound } from '../http/apiError';
 import type { SeasonData } from './seasonData';
 
 export interface PlatformAccess {
   /** Decrypted, in the adapter's own format; null for a public league. */
   credentials: string | null;
   signal: AbortSignal;
+  now: Date;
+  /** True while a user waits for the response, and false in a sync. */
+  isInteractive: boolean;
 }
 
 export interface SeasonReference {
@@ -30,7 +32,14 @@ export interface PlatformSeason extends SeasonReference {
 
 /** Fetches from one fantasy platform and maps to the neutral model. It stores nothing, and fails with a `PlatformError`. */
 export interface PlatformAdapter {
-  /** `query` is what the user typed or pasted: a username, a league ID or a league's URL. */
+  /** Roughly how long the download of one season takes within the platform's request budget. */
+  secondsPerSeason: number;
+  /** Validates the fields of the platform's sign-in form and returns the credentials to store. Absent if all leagues are public. */
+  signIn?(access: PlatformAccess, fields: unknown): Promise<string>;
+  /**
+   * `query` is what the user typed or pasted: a username, a league ID or a league's URL. If it is empty, the result is the
+   * leagues of the account in `access.credentials`.
+   */
   findLeagues(access: PlatformAccess, query: string): Promise<PlatformLeague[]>;
   /** Returns the newest season of the league with the ID or URL `leagueReference`. */
   getLeague(access: PlatformAccess, leagueReference: string): Promise<PlatformLeague>;
@@ -45,8 +54,4 @@ export interface PlatformAdapter {
   ): AsyncIterable<PlatformSeason>;
 }
 
-export type PlatformAdapters = Partial<Record<Platform, PlatformAdapter>>;
-
-export function getAdapter(adapters: PlatformAdapters, platform: Platform): PlatformAdapter {
-  return requireFound(adapters[platform], 'platform');
-}
+export type PlatformAdapters = Record<Platform, PlatformAdapter>;

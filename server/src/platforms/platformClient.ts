@@ -5,7 +5,7 @@ import PQueue from 'p-queue';
 import type { Pool } from 'pg';
 import { z } from 'zod';
 import { createPlatformError, type PlatformErrorCode } from './platformError';
-import { waitForRequestBudget, type RequestBudget } from './requestBudget';
+import { pauseRequestBudget, waitForRequestBudget, type RequestBudget } from './requestBudget';
 
 const MAX_RESPONSE_BYTES = 64 * 1024 * 1024;
 const MAX_RETRY_DELAY_MS = 30_000;
@@ -18,11 +18,15 @@ export interface RequestPolicy {
   retryCount: number;
   /** The first retry waits twice this long, and each further one doubles it. A longer `Retry-After` wins. */
   retryDelayMs: number;
+  /** The least time between two requests to the platform from any client or instance, and the pause after a 429. */
+  pacing?: { intervalMs: number; rateLimitPauseMs: number };
 }
 
 export interface PlatformClientOptions extends RequestPolicy {
   platform: Platform;
   baseUrl: string;
+  /** Clients with the same name share one budget. The default is `platform`. */
+  budgetName?: string;
 }
 
 export interface PlatformRequest extends Pick<AxiosRequestConfig, 'method' | 'params' | 'headers' | 'data'> {
@@ -50,7 +54,8 @@ function getFailureCode(error: AxiosError): PlatformErrorCode {
 }
 
 export function createPlatformClient(pool: Pool, options: PlatformClientOptions): PlatformClient {
-  const { platform } = options;
+  const { platform, pacing, budgetName = platform } = options;
+  const pacingBudgetName = `${platform}-pacing`;
   const queue = new PQueue({ concurrency: options.concurrency });
   const http = axios.create({
     baseURL: options.baseUrl,
@@ -62,7 +67,12 @@ export function createPlatformClient(pool: Pool, options: PlatformClientOptions)
   });
   // An interceptor also runs for each retry, so retries spend the budget too.
   http.interceptors.request.use(async config => {
-    await waitForRequestBudget(pool, platform, options.budget, config.signal as AbortSignal);
+    const signal = config.signal as AbortSignal;
+    await waitForRequestBudget(pool, budgetName, options.budget, signal);
+    if (pacing) {
+      const pacingBudget = { burstSize: 1, requestsPerMinute: 60_000 / pacing.intervalMs };
+      await waitForRequestBudget(pool, pacingBudgetName, pacingBudget, signal);
+    }
     return config;
   });
   axiosRetry(http, {
@@ -84,6 +94,8 @@ export function createPlatformClient(pool: Pool, options: PlatformClientOptions)
       if (request.signal.aborted)
         throw createPlatformError(platform, 'platform_timeout', `${request.url}: aborted`);
       if (!axios.isAxiosError(error)) throw error;
+      if (pacing && error.response?.status === 429)
+        await pauseRequestBudget(pool, pacingBudgetName, pacing.rateLimitPauseMs);
       throw createPlatformError(platform, getFailureCode(error), `${request.url}: ${error.message}`);
     }
   }

@@ -19,6 +19,11 @@ export class PlatformError extends Error {
   }
 }
 
+/** Returns whether a request that failed with `code` would fail again with the same credentials. */
+export function isPermanentFailure(code: string): boolean {
+  return code === 'platform_unauthorized' || code === 'platform_not_found';
+}
+
 /** Creates a `PlatformError` with the standard message for `code`. */
 export function createPlatformError(
   platform: Platform,
@@ -35,4 +40,10 @@ export function createPlatformError(
     platform_malformed_response: `${name} sent an answer that we couldn't read. Try again later.`,
   };
   return new PlatformError(code, messages[code], detail);
+}
+
+/** A rejection handler that turns a `platform_not_found` error into null. */
+export function ignoreNotFound(error: unknown): null {
+  if (error instanceof PlatformError && error.code === 'platform_not_found') return null;
+  throw error;
 }

@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Pool } from 'pg';
-import { queryRow } from '../database/query';
+import { executeStatement, queryRow } from '../database/query';
 
 /** A token bucket. Any 60 seconds contain at most `burstSize + requestsPerMinute` requests. */
 export interface RequestBudget {
@@ -25,4 +25,13 @@ export async function waitForRequestBudget(
   );
   const delaySeconds = secondsUntilFull - budget.burstSize * secondsPerRequest;
   if (delaySeconds > 0) await sleep(delaySeconds * 1000, undefined, { signal });
+}
+
+/** Makes the next request from the bucket `budgetName`, whose `burstSize` must be 1, wait for at least `pauseMs`. */
+export async function pauseRequestBudget(pool: Pool, budgetName: string, pauseMs: number): Promise<void> {
+  await executeStatement(
+    pool,
+    'UPDATE request_budgets SET full_at = greatest(full_at, now() + make_interval(secs => $2)) WHERE name = $1',
+    [budgetName, pauseMs / 1000],
+  );
 }

@@ -1,6 +1,6 @@
 import { POSITIONS } from '@rafters/contracts/football';
 import { SEASON_COVERAGES, SEASON_STATUSES } from '@rafters/contracts/leagues';
-import { LEAGUE_FORMATS } from '@rafters/contracts/linking';
+import { LEAGUE_FORMATS, PLATFORMS } from '@rafters/contracts/linking';
 import { MATCHUP_KINDS, MATCHUP_RESULTS } from '@rafters/contracts/matchups';
 import { z } from 'zod';
 
@@ -112,6 +112,11 @@ const playerDescriptionSchema = z.object({
   name: platformNameSchema,
   position: z.enum(POSITIONS).nullable(),
   nflTeam: z.string().nullable(),
+  /** A season in which the platform listed the player. It tells namesakes of different eras apart. */
+  year: z.int(),
+  birthDate: z.iso.date().nullable(),
+  /** The player's ids on the platforms that the catalogue cross-references. */
+  listedIds: z.partialRecord(z.enum(PLATFORMS), externalIdSchema),
 });
 
 /** The fields have the meanings of the columns in `004_seasons.sql`. */

@@ -1,4 +1,4 @@
-import { PlatformError } from './platformError';
+import { isPermanentFailure, PlatformError, type PlatformErrorCode } from './platformError';
 
 /** Tracks the requests for one season. */
 export interface SeasonDownload {
@@ -7,18 +7,24 @@ export interface SeasonDownload {
   /** Counts `request` toward the progress. A platform failure gives `fallback`, and sets `hasFailedRequest`. */
   trackOptional<Body>(request: Promise<Body>, fallback: Body): Promise<Body>;
   hasFailedRequest(): boolean;
+  /** Whether a failed optional request may succeed in a later sync. */
+  hasTransientFailure(): boolean;
 }
 
-export function createSeasonDownload(reportProgress: (progress: number) => void): SeasonDownload {
+/** `expectedRequestCount` keeps the progress steady for an adapter that does not start all its requests at once. */
+export function createSeasonDownload(
+  reportProgress: (progress: number) => void,
+  expectedRequestCount = 0,
+): SeasonDownload {
   let startedCount = 0;
   let finishedCount = 0;
-  let failedCount = 0;
+  const failureCodes: PlatformErrorCode[] = [];
 
   async function trackRequired<Body>(request: Promise<Body>): Promise<Body> {
     startedCount += 1;
     const body = await request;
     finishedCount += 1;
-    reportProgress(finishedCount / startedCount);
+    reportProgress(finishedCount / Math.max(startedCount, expectedRequestCount));
     return body;
   }
 
@@ -28,10 +34,11 @@ export function createSeasonDownload(reportProgress: (progress: number) => void)
       trackRequired(
         request.catch(error => {
           if (!(error instanceof PlatformError)) throw error;
-          failedCount += 1;
+          failureCodes.push(error.code);
           return fallback;
         }),
       ),
-    hasFailedRequest: () => failedCount > 0,
+    hasFailedRequest: () => failureCodes.length > 0,
+    hasTransientFailure: () => !failureCodes.every(isPermanentFailure),
   };
 }

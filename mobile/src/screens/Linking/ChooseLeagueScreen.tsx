@@ -1,28 +1,20 @@
-import { MAX_SEASON_COUNT, type LeagueSearchResult, type Platform } from '@rafters/contracts/linking';
+import { MAX_SEASON_COUNT, type LeagueSearchResult } from '@rafters/contracts/linking';
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
-import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactElement } from 'react';
-import { Avatar } from '../../components/Avatar/Avatar';
 import { Button } from '../../components/Button/Button';
 import { Banner, ErrorBanner } from '../../components/Feedback/Banner';
-import { EmptyState } from '../../components/Feedback/EmptyState';
-import { RadioMark } from '../../components/Input/RadioMark';
 import { Slider } from '../../components/Input/Slider';
-import { Card, ListCard } from '../../components/Layout/Card';
+import { Card } from '../../components/Layout/Card';
 import { Header } from '../../components/Layout/Header';
-import { HeaderRow, Row, RowText } from '../../components/Layout/Row';
 import { Screen } from '../../components/Layout/Screen';
 import { ScrollContent } from '../../components/Layout/ScrollContent';
 import { getEntryScreenName, useOpenLeague } from '../../navigation/useOpenLeague';
 import { useListLeaguesQuery } from '../../store/api/leaguesApi';
 import { useLinkLeagueMutation } from '../../store/api/linkingApi';
-import { formatCount } from '../../utils/formatNumber';
-import { joinDetails, LEAGUE_FORMAT_NAMES } from '../../utils/formatText';
+import { LeagueOptions, NoLeaguesFound, type FoundLeagues } from './LeagueOptions';
 
-export function ChooseLeagueScreen({
-  route,
-}: StaticScreenProps<{ platform: Platform; leagues: LeagueSearchResult[] }>): ReactElement {
-  const { platform, leagues } = route.params;
+export function ChooseLeagueScreen({ route }: StaticScreenProps<FoundLeagues>): ReactElement {
+  const { platform, signInId, leagues } = route.params;
   const navigation = useNavigation();
   const openLeague = useOpenLeague();
   const [selectedLeague, setSelectedLeague] = useState(leagues[0]);
@@ -36,18 +28,13 @@ export function ChooseLeagueScreen({
   if (!selectedLeague) {
     return (
       <Screen header={header}>
-        <EmptyState
-          icon={SearchX}
-          title="No leagues found"
-          message="That account has no recent football leagues. Try the league's ID instead."
-          action={{ label: 'Search again', onPress: navigation.goBack }}
-        />
+        <NoLeaguesFound />
       </Screen>
     );
   }
 
   async function submitLink({ externalLeagueId }: LeagueSearchResult): Promise<void> {
-    const { data } = await linkLeague({ platform, externalLeagueId, seasonCount });
+    const { data } = await linkLeague({ platform, signInId, externalLeagueId, seasonCount });
     if (data) openLeague('ImportProgress', { leagueId: data.id });
   }
 
@@ -75,33 +62,7 @@ export function ChooseLeagueScreen({
   return (
     <Screen header={header} footer={footer}>
       <ScrollContent>
-        <ListCard>
-          <HeaderRow title="Choose your league" />
-          {leagues.map(league => {
-            const isChecked = league === selectedLeague;
-            return (
-              <Row
-                key={league.externalLeagueId}
-                role="radio"
-                aria-checked={isChecked}
-                isHighlighted={isChecked}
-                haptic="selection"
-                onPress={() => setSelectedLeague(league)}
-              >
-                <Avatar subject={league} size={40} />
-                <RowText
-                  title={league.name}
-                  subtitle={joinDetails(
-                    league.year,
-                    formatCount(league.teamCount, 'team'),
-                    LEAGUE_FORMAT_NAMES[league.format],
-                  )}
-                />
-                <RadioMark isChecked={isChecked} />
-              </Row>
-            );
-          })}
-        </ListCard>
+        <LeagueOptions leagues={leagues} value={selectedLeague} onChange={setSelectedLeague} />
         {joinedLeague ? (
           <Banner tone="positive" message="You're already in this league." />
         ) : (

@@ -11,11 +11,19 @@ import { AppText } from '../../components/Text/AppText';
 import { formatCount } from '../../utils/formatNumber';
 import { joinDetails } from '../../utils/formatText';
 
+/** A shorter import shows no estimate. */
+const MIN_ESTIMATE_SECONDS = 20;
+
+function formatTimeLeft(secondsLeft: number | null): string | null {
+  if (secondsLeft === null || secondsLeft < MIN_ESTIMATE_SECONDS) return null;
+  return secondsLeft < 60 ? 'Less than a minute left' : `About ${Math.round(secondsLeft / 60)} min left`;
+}
+
 export function countImportedSeasons(seasons: SeasonImport[]): number {
   return seasons.filter(season => season.state === 'imported').length;
 }
 
-export function ImportSummary({ league, seasons }: ImportProgress): ReactElement {
+export function ImportSummary({ league, seasons, secondsLeft }: ImportProgress): ReactElement {
   const isListingSeasons = league.syncState === 'syncing' && seasons.length === 0;
   return (
     <SummaryCard>
@@ -26,7 +34,12 @@ export function ImportSummary({ league, seasons }: ImportProgress): ReactElement
             {league.name}
           </AppText>
           <AppText variant="caption" color="foregroundSecondary">
-            {joinDetails(PLATFORM_NAMES[league.platform], isListingSeasons && 'Finding your seasons')}
+            {isListingSeasons
+              ? 'Finding your seasons'
+              : joinDetails(
+                  PLATFORM_NAMES[seasons[0]?.platform ?? league.platform],
+                  formatTimeLeft(secondsLeft),
+                )}
           </AppText>
         </View>
         {isListingSeasons && <Spinner />}

@@ -2,45 +2,23 @@ import type { LeagueSearch, LeagueSearchResult, LinkRequest } from '@rafters/con
 import type { Context } from '../../context';
 import { acquireTransactionLock } from '../../database/locks';
 import { runInTransaction } from '../../database/transaction';
-import type { RateLimit } from '../../http/rateLimiter';
-import { getAdapter, type PlatformAccess } from '../../platforms/platformAdapter';
 import { generateInviteCode } from '../leagues/inviteCode';
 import { insertMembership } from '../leagues/membershipQueries';
 import { enqueueSync } from '../sync/syncJobs';
-import { insertLeague, insertPrimaryConnection, listLinkedLeagues } from './queries';
-
-/** Below the phone's 15 s request timeout, so that the user learns that the platform is slow. */
-const LOOKUP_TIMEOUT_MS = 12_000;
-
-const LINK_LIMIT: RateLimit = {
-  name: 'link',
-  maxCount: 10,
-  windowSeconds: 3600,
-  reason: "You've linked a lot of leagues.",
-};
-
-/** Keeps one user from spending the request budget that all leagues share. */
-const SEARCH_LIMIT: RateLimit = {
-  name: 'league-search',
-  maxCount: 30,
-  windowSeconds: 600,
-  reason: "That's a lot of searches.",
-};
-
-function createLookupAccess(): PlatformAccess {
-  return { credentials: null, signal: AbortSignal.timeout(LOOKUP_TIMEOUT_MS) };
-}
+import { attachSignIn } from './credentialQueries';
+import { createLookupAccess } from './credentials';
+import { LINK_LIMIT, SEARCH_LIMIT } from './limits';
+import { insertConnection, insertLeague, listLinkedLeagues } from './queries';
 
 export async function searchLeagues(
   context: Context,
   userId: string,
-  { platform, query }: LeagueSearch,
+  search: LeagueSearch,
 ): Promise<LeagueSearchResult[]> {
+  const { platform, query } = search;
   await context.rateLimiter.countAttempt(SEARCH_LIMIT, userId);
-  const platformLeagues = await getAdapter(context.adapters, platform).findLeagues(
-    createLookupAccess(),
-    query,
-  );
+  const access = await createLookupAccess(context, userId, search);
+  const platformLeagues = await context.adapters[platform].findLeagues(access, query);
   return Promise.all(
     platformLeagues.map(async platformLeague => {
       const linkedLeagues = await listLinkedLeagues(context.pool, userId, platform, platformLeague);
@@ -60,12 +38,10 @@ export async function searchLeagues(
  */
 export async function linkLeague(context: Context, userId: string, request: LinkRequest): Promise<string> {
   const { pool, clock, adapters, rateLimiter, realtime } = context;
-  const { platform, seasonCount } = request;
+  const { platform, seasonCount, signInId } = request;
   await rateLimiter.countAttempt(LINK_LIMIT, userId);
-  const platformLeague = await getAdapter(adapters, platform).getLeague(
-    createLookupAccess(),
-    request.externalLeagueId,
-  );
+  const access = await createLookupAccess(context, userId, request);
+  const platformLeague = await adapters[platform].getLeague(access, request.externalLeagueId);
 
   const leagueId = await runInTransaction(pool, async transaction => {
     await acquireTransactionLock(transaction, `link:${userId}`);
@@ -77,15 +53,16 @@ export async function linkLeague(context: Context, userId: string, request: Link
 
     const now = clock.getNow();
     const newLeagueId = await insertLeague(transaction, platformLeague, userId, generateInviteCode(), now);
-    const firstYear = platformLeague.year - seasonCount + 1;
-    await insertPrimaryConnection(
-      transaction,
-      newLeagueId,
+    const connectionId = await insertConnection(transaction, {
+      leagueId: newLeagueId,
       platform,
-      platformLeague.externalLeagueId,
-      firstYear,
-    );
+      externalLeagueId: platformLeague.externalLeagueId,
+      isPrimary: true,
+      firstYear: platformLeague.year - seasonCount + 1,
+      lastYear: null,
+    });
     await insertMembership(transaction, newLeagueId, userId, now);
+    if (signInId) await attachSignIn(transaction, signInId, connectionId);
     return newLeagueId;
   });
 

@@ -1,6 +1,7 @@
 import type { LeagueRole } from '@rafters/contracts/leagues';
 import type { Platform, PlatformLeague } from '@rafters/contracts/linking';
-import { executeStatement, queryRow, queryRows, type Database } from '../../database/query';
+import { executeStatement, queryColumn, queryRow, queryRows, type Database } from '../../database/query';
+import type { Connection } from '../sync/connectionQueries';
 
 interface LinkedLeague {
   id: string;
@@ -48,17 +49,46 @@ export async function insertLeague(
   return id;
 }
 
-export async function insertPrimaryConnection(
+/** Returns the connection's id. */
+export async function insertConnection(
+  database: Database,
+  connection: Omit<Connection, 'id' | 'isComplete' | 'encryptedCredentials'>,
+): Promise<string> {
+  const { leagueId, platform, externalLeagueId, isPrimary, firstYear, lastYear } = connection;
+  const { id } = await queryRow<{ id: string }>(
+    database,
+    `INSERT INTO platform_connections (league_id, platform, external_league_id, is_primary, first_year, last_year)
+     VALUES ($1, $2, $3, $4, $5, $6)
+     RETURNING id`,
+    [leagueId, platform, externalLeagueId, isPrimary, firstYear, lastYear],
+  );
+  return id;
+}
+
+/** Oldest first. */
+export function listSeasonYears(database: Database, leagueId: string): Promise<number[]> {
+  return queryColumn(database, 'SELECT year FROM seasons WHERE league_id = $1 ORDER BY year', [leagueId]);
+}
+
+/** Takes the years before `oldestYear` from the league's connections, which found no season in them. */
+export async function releaseEarlierYears(
   database: Database,
   leagueId: string,
-  platform: Platform,
-  externalLeagueId: string,
-  firstYear: number,
+  oldestYear: number,
 ): Promise<void> {
+  const statements = [
+    'DELETE FROM season_imports WHERE league_id = $1 AND year < $2',
+    'DELETE FROM platform_connections WHERE league_id = $1 AND last_year < $2',
+    'UPDATE platform_connections SET first_year = $2 WHERE league_id = $1 AND first_year < $2',
+  ];
+  for (const statement of statements) await executeStatement(database, statement, [leagueId, oldestYear]);
+}
+
+/** Also deletes their seasons. */
+export async function deleteEarlierConnections(database: Database, leagueId: string): Promise<void> {
   await executeStatement(
     database,
-    `INSERT INTO platform_connections (league_id, platform, external_league_id, first_year, is_primary)
-     VALUES ($1, $2, $3, $4, true)`,
-    [leagueId, platform, externalLeagueId, firstYear],
+    'DELETE FROM platform_connections WHERE league_id = $1 AND NOT is_primary',
+    [leagueId],
   );
 }

@@ -11,14 +11,27 @@ export interface Connection {
   isPrimary: boolean;
   firstYear: number;
   lastYear: number | null;
+  isComplete: boolean;
+  encryptedCredentials: string | null;
 }
 
 export function listConnections(database: Database, leagueId: string): Promise<Connection[]> {
   return queryRows(
     database,
-    `SELECT id, league_id, platform, external_league_id, is_primary, first_year, last_year
+    `SELECT id, league_id, platform, external_league_id, is_primary, first_year, last_year, is_complete,
+       (SELECT encrypted_credentials FROM platform_credentials WHERE connection_id = platform_connections.id)
      FROM platform_connections WHERE league_id = $1`,
     [leagueId],
+  );
+}
+
+/** Stops syncing the connection, and erases the credentials that it no longer needs. */
+export async function markConnectionComplete(database: Database, connectionId: string): Promise<void> {
+  await executeStatement(
+    database,
+    `WITH erased_credentials AS (DELETE FROM platform_credentials WHERE connection_id = $1)
+     UPDATE platform_connections SET is_complete = true WHERE id = $1`,
+    [connectionId],
   );
 }
 

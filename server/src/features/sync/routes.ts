@@ -5,9 +5,10 @@ import { createRetryLaterError } from '../../http/apiError';
 import type { RateLimit } from '../../http/rateLimiter';
 import type { LeagueAccess } from '../leagues/access';
 import { getLeagueCard, getMemberOnlyFields } from '../leagues/leagueQueries';
-import { listSeasonImports } from './seasonImportQueries';
+import { listImportBacklogs, listSeasonImports } from './seasonImportQueries';
 import { startSync } from './syncJobs';
 import { hasSyncFailure } from './syncStateQueries';
+import { estimateSecondsLeft } from './timeLeft';
 
 const RETRY_LIMIT: RateLimit = {
   name: 'sync-retry',
@@ -40,9 +41,11 @@ export function registerRoutes(routers: Routers, context: Context): void {
     const { access } = response.locals;
     // The card is read first, so that a finished sync is never paired with unfinished seasons.
     const league = await getLeagueCard(pool, access);
+    const backlogs = league.syncState === 'syncing' ? await listImportBacklogs(pool) : [];
     response.json({
       league,
       seasons: await listSeasonImports(pool, access.leagueId),
+      secondsLeft: estimateSecondsLeft(backlogs, league.id, context.adapters),
     } satisfies ImportProgress);
   });
 

@@ -1,20 +1,25 @@
 import type { Context } from '../../context';
-import { getAdapter } from '../../platforms/platformAdapter';
-import type { Connection } from './connectionQueries';
+import { decryptCredentials } from '../linking/credentials';
+import { markConnectionComplete, type Connection } from './connectionQueries';
 import { needsFetch } from './refetchPolicy';
 import { listStoredImports } from './seasonImportQueries';
 import { describeFailure, type ConnectionResult, type SeasonResult } from './syncOutcome';
 import { syncSeason } from './syncSeason';
 
 /** Syncs a connection's seasons concurrently, starting each one as soon as the platform lists it. */
-export async function syncConnection(context: Context, connection: Connection): Promise<ConnectionResult> {
+async function syncSeasons(context: Context, connection: Connection): Promise<ConnectionResult> {
   const storedImports = await listStoredImports(context.pool, connection.id);
   const seasonResults: (SeasonResult | Promise<SeasonResult>)[] = [];
   let listingFailure: ConnectionResult['listingFailure'] = null;
 
   try {
-    const adapter = getAdapter(context.adapters, connection.platform);
-    const access = { credentials: null, signal: context.shutdownSignal };
+    const adapter = context.adapters[connection.platform];
+    const access = {
+      credentials: decryptCredentials(context, connection.encryptedCredentials),
+      signal: context.shutdownSignal,
+      now: context.clock.getNow(),
+      isInteractive: false,
+    };
     for await (const season of adapter.listSeasons(access, connection.externalLeagueId, storedImports)) {
       const { year } = season;
       if (year >= connection.firstYear && year <= (connection.lastYear ?? year)) {
@@ -32,5 +37,17 @@ export async function syncConnection(context: Context, connection: Connection): 
     listingFailure = describeFailure(context, error);
   }
 
-  return { isPrimary: connection.isPrimary, listingFailure, seasons: await Promise.all(seasonResults) };
+  return { connection, listingFailure, seasons: await Promise.all(seasonResults) };
+}
+
+/** A connection for earlier seasons is synced until all its seasons are final, and then never again. */
+export async function syncConnection(context: Context, connection: Connection): Promise<ConnectionResult> {
+  if (connection.isComplete) return { connection, listingFailure: null, seasons: [] };
+
+  const result = await syncSeasons(context, connection);
+  if (!connection.isPrimary && result.listingFailure === null) {
+    const storedImports = await listStoredImports(context.pool, connection.id);
+    if (!storedImports.some(needsFetch)) await markConnectionComplete(context.pool, connection.id);
+  }
+  return result;
 }

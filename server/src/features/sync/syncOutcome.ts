@@ -1,10 +1,10 @@
 import type { ApiErrorDetail } from '@rafters/contracts/http';
+import { PLATFORM_NAMES } from '@rafters/contracts/linking';
+import { CREDENTIALS_EXPIRED } from '@rafters/contracts/sync';
 import type { Context } from '../../context';
 import { toApiError } from '../../http/errorHandler';
-import { PlatformError } from '../../platforms/platformError';
-
-/** An old season that fails with one of these will not succeed on a retry. */
-const PERMANENT_FAILURE_CODES = ['platform_unauthorized', 'platform_not_found'];
+import { isPermanentFailure, PlatformError } from '../../platforms/platformError';
+import type { Connection } from './connectionQueries';
 
 export interface SeasonResult {
   year: number;
@@ -12,7 +12,7 @@ export interface SeasonResult {
 }
 
 export interface ConnectionResult {
-  isPrimary: boolean;
+  connection: Connection;
   /** Why the list of seasons is incomplete. */
   listingFailure: ApiErrorDetail | null;
   /** Newest first. */
@@ -35,11 +35,19 @@ export function describeFailure({ logger, shutdownSignal }: Context, error: unkn
   return { code, message };
 }
 
+function describeExpiry({ platform, encryptedCredentials }: Connection): ApiErrorDetail {
+  const state = encryptedCredentials === null ? 'needed' : 'expired';
+  return { code: CREDENTIALS_EXPIRED, message: `${PLATFORM_NAMES[platform]} sign-in ${state}` };
+}
+
 /** A league is in error if its newest season failed, or if a retry could recover an older one. */
 export function summarizeSync(results: ConnectionResult[]): SyncOutcome {
-  const primary = results.find(result => result.isPrimary);
+  const primary = results.find(result => result.connection.isPrimary);
   const newestSeason = primary?.seasons[0];
   const newestFailure = newestSeason ? newestSeason.failure : primary?.listingFailure;
+  // Platforms grant access by season, so only a refusal of the newest one means that the credentials have expired.
+  if (primary && newestFailure?.code === 'platform_unauthorized')
+    return { failure: describeExpiry(primary.connection), isUpToDate: false };
   if (newestFailure) return { failure: newestFailure, isUpToDate: false };
 
   const olderFailures = results.flatMap(({ seasons, listingFailure }) => [
@@ -47,7 +55,7 @@ export function summarizeSync(results: ConnectionResult[]): SyncOutcome {
     { subject: 'Earlier seasons', failure: listingFailure },
   ]);
   const recoverableFailures = olderFailures.filter(
-    ({ failure }) => failure && !PERMANENT_FAILURE_CODES.includes(failure.code),
+    ({ failure }) => failure && !isPermanentFailure(failure.code),
   );
   const [first] = recoverableFailures;
   if (!first?.failure) return { failure: null, isUpToDate: true };

@@ -69,7 +69,7 @@ export async function syncSeason(context: Context, seasonSync: SeasonSync): Prom
   } catch (error) {
     const failure = describeFailure(context, error);
     // If this write fails too, the row stays unfinished, and the next sync fetches the season again.
-    await markImportFailed(pool, target, failure.message).catch(noop);
+    await markImportFailed(pool, target, failure).catch(noop);
     return { year, failure };
   }
 }

@@ -11,18 +11,21 @@ import type { SyncOutcome } from './syncOutcome';
 
 export interface SyncTarget {
   leagueId: string;
-  /** The platform of the primary connection. */
+  /** Selects the queue. */
   platform: Platform;
 }
+
+/** An unfinished import of earlier seasons takes most of a sync's time, so its platform comes before the primary one. */
+const SYNC_TARGET_COLUMNS = `id AS league_id,
+  (SELECT platform FROM platform_connections WHERE league_id = leagues.id AND NOT is_complete ORDER BY is_primary LIMIT 1)`;
 
 /** Returns null if the league is already syncing. */
 export function markSyncing(database: Database, leagueId: string, now: Date): Promise<SyncTarget | null> {
   return queryOptionalRow(
     database,
     `UPDATE leagues SET sync_state = 'syncing', sync_started_at = $2, sync_error = NULL, sync_error_code = NULL
-     FROM platform_connections
-     WHERE leagues.id = $1 AND sync_state <> 'syncing' AND league_id = $1 AND is_primary
-     RETURNING league_id, platform`,
+     WHERE id = $1 AND sync_state <> 'syncing'
+     RETURNING ${SYNC_TARGET_COLUMNS}`,
     [leagueId, now],
   );
 }
@@ -56,12 +59,7 @@ export function hasSyncFailure(database: Database, leagueId: string): Promise<bo
 }
 
 export function listSyncingLeagues(database: Database): Promise<SyncTarget[]> {
-  return queryRows(
-    database,
-    `SELECT league_id, platform
-     FROM leagues JOIN platform_connections ON league_id = leagues.id AND is_primary
-     WHERE sync_state = 'syncing'`,
-  );
+  return queryRows(database, `SELECT ${SYNC_TARGET_COLUMNS} FROM leagues WHERE sync_state = 'syncing'`);
 }
 
 /** Returns the leagues whose last sync started by `inSeasonCutoff` during a season, or by `offseasonCutoff` otherwise. */

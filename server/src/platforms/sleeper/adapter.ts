@@ -8,6 +8,7 @@ import type { SleeperLeague } from './responses';
 
 export function createSleeperAdapter(client: PlatformClient): PlatformAdapter {
   return {
+    secondsPerSeason: 1,
     async findLeagues({ signal }, query) {
       const leagues = await findLeaguesByQuery(createSleeperApi(client, signal), query);
       return leagues.map(mapPlatformLeague);

@@ -35,6 +35,10 @@ function mapScoring(league: SleeperLeague): Record<string, number> {
   return pickBy(weights, weight => weight !== 0) as Record<string, number>;
 }
 
+function getFormat(league: SleeperLeague): LeagueFormat {
+  return FORMATS[league.settings.type] ?? 'redraft';
+}
+
 export function mapPlatformLeague(league: SleeperLeague): PlatformLeague {
   return {
     externalLeagueId: league.league_id,
@@ -42,20 +46,20 @@ export function mapPlatformLeague(league: SleeperLeague): PlatformLeague {
     avatarUrl: getAvatarUrl(league.avatar),
     year: league.season,
     teamCount: league.total_rosters,
-    format: FORMATS[league.settings.type] ?? 'redraft',
+    format: getFormat(league),
   };
 }
 
 export function mapSeason(season: SleeperSeason): SeasonData {
   const { league } = season;
-  const { name, avatarUrl, format } = mapPlatformLeague(league);
+  const { name, avatarUrl } = mapPlatformLeague(league);
   const calendar = getSeasonCalendar(league);
   const finalGame = season.winnersBracket.find(game => game.winnerRank === 1);
 
   return {
     leagueName: name,
     leagueAvatarUrl: avatarUrl,
-    format,
+    format: getFormat(league),
     status: calendar.status,
     lastRegularWeek: calendar.lastRegularWeek,
     lastFinalWeek: calendar.lastFinalWeek,
