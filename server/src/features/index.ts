@@ -13,6 +13,7 @@ import { matchupsFeature } from './matchups';
 import { membersFeature } from './members';
 import { moderationFeature } from './moderation';
 import { notificationsFeature } from './notifications';
+import { oddsFeature } from './odds';
 import { pickemFeature } from './pickem';
 import { playersFeature } from './players';
 import { purchasesFeature } from './purchases';
@@ -38,6 +39,7 @@ export const FEATURES: Feature[] = [
   matchupsFeature,
   stintsFeature,
   rankingsFeature,
+  oddsFeature,
   playersFeature,
   valuesFeature,
   tradesFeature,

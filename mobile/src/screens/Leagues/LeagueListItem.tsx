@@ -15,7 +15,9 @@ import { Icon } from '../../components/Text/Icon';
 import { SyncStatus } from '../../components/Text/SyncStatus';
 import { getEntryScreenName } from '../../navigation/useOpenLeague';
 import { formatOrdinal, formatRecord, NO_VALUE } from '../../utils/formatNumber';
+import { formatOdds } from '../../utils/formatOdds';
 import { joinDetails } from '../../utils/formatText';
+import { LeagueSyncBanner } from '../Linking/LeagueSyncBanner';
 import { PendingPicksBanner } from '../Pickem/PendingPicksBanner';
 
 function listTeamStats(team: OwnTeamSummary): Stat[] {
@@ -23,7 +25,9 @@ function listTeamStats(team: OwnTeamSummary): Stat[] {
   return [
     { label: 'Record', value: formatRecord(team) },
     { label: 'Power', value: hasResults ? `#${team.powerRank}` : NO_VALUE, color: 'highlightText' },
-    { label: 'Standing', value: hasResults ? formatOrdinal(team.standingRank) : NO_VALUE },
+    team.playoffOdds === null
+      ? { label: 'Standing', value: hasResults ? formatOrdinal(team.standingRank) : NO_VALUE }
+      : { label: 'Playoffs', value: formatOdds(team.playoffOdds) },
   ];
 }
 
@@ -56,9 +60,7 @@ export function LeagueListItem({
         {league.ownTeam && <StatColumns stats={listTeamStats(league.ownTeam)} />}
         <PendingPicksBanner league={league} />
         {canClaimTeam && <Banner tone="highlight" icon={Shirt} message="Claim your team to join in" />}
-        {league.syncError !== null && league.role !== 'guest' && (
-          <Banner tone="negative" message={league.syncError} />
-        )}
+        <LeagueSyncBanner league={league} />
       </Container>
     </Touchable>
   );

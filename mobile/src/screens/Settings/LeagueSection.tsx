@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Flag from 'lucide-react-native/icons/flag';
 import Merge from 'lucide-react-native/icons/merge';
 import Ticket from 'lucide-react-native/icons/ticket';
@@ -47,6 +48,11 @@ function MemberRows({ leagueId }: { leagueId: string }): ReactElement | null {
             onPress={() => navigation.navigate('Reports', { leagueId })}
           />
 
+          <SettingsRow
+            icon={CalendarPlus}
+            label="Add earlier seasons"
+            onPress={() => navigation.navigate('AddEarlierSeasons', { leagueId })}
+          />
           <SettingsRow
             icon={Merge}
             label="Match managers"

@@ -1,9 +1,9 @@
 import type { Platform } from '@rafters/contracts/linking';
-import { uniq } from 'es-toolkit';
 import type { Pool } from 'pg';
 import { runInTransaction } from '../../database/transaction';
 import type { SeasonReference } from '../../platforms/platformAdapter';
 import type { SeasonData } from '../../platforms/seasonData';
+import { listExternalPlayerIds } from '../../platforms/seasonPlayers';
 import { resolvePlayers } from '../catalogue/playerResolution';
 import { resolveManagers } from './managers';
 import { createSeasonIds } from './seasonIds';
@@ -15,17 +15,6 @@ export interface ImportTarget extends SeasonReference {
   leagueId: string;
   connectionId: string;
   platform: Platform;
-}
-
-function listExternalPlayerIds(season: SeasonData): string[] {
-  return uniq([
-    ...season.teams.flatMap(team => team.playerIds),
-    ...season.teamWeeks.flatMap(teamWeek => teamWeek.lineup.map(entry => entry.playerId)),
-    ...season.transactions.flatMap(({ assets }) =>
-      assets.flatMap(asset => (asset.kind === 'player' ? asset.playerId : [])),
-    ),
-    ...season.draftPicks.map(pick => pick.playerId),
-  ]);
 }
 
 /**
