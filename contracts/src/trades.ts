@@ -91,7 +91,7 @@ export interface TraderTotal {
   netValue: number;
 }
 
-export interface TradePage extends Page<TradeSummary> {
+export interface TradePage extends Page<TradeSummary & { commentCount: number }> {
   /** Each trading manager's net value now over the listed seasons, largest first. Empty after the first page. */
   traderTotals: TraderTotal[];
 }

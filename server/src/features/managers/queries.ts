@@ -39,7 +39,7 @@ export function listWeeklyLineups(
   );
 }
 
-/** The commissioner's choice of champion and runner-up takes precedence over the platform's `final_rank`. */
+/** Titles and finishes are the Vault's, so they follow the commissioner's edits. */
 export function findManagerProfile(
   database: Database,
   leagueId: string,
@@ -54,13 +54,13 @@ export function findManagerProfile(
        (SELECT coalesce(json_agg(json_build_object(
           'year', year, 'status', status, 'teamName', name, 'wins', wins, 'losses', losses, 'ties', ties,
           'teamCount', (SELECT count(*) FROM teams WHERE season_id = seasons.id),
-          'rank', CASE teams.id
-            WHEN champion_team_id THEN 1 WHEN runner_up_team_id THEN 2 ELSE coalesce(final_rank, standing_rank) END,
+          'rank', coalesce(array_position(team_ids_by_finish, teams.id), standing_rank),
           'luck', luck, 'lineupPoints', coalesce(lineup_points, 0), 'bestLineupPoints', coalesce(best_lineup_points, 0)
         ) ORDER BY year DESC), '[]')
         FROM teams
         JOIN seasons ON seasons.id = teams.season_id
         LEFT JOIN team_performances ON team_performances.team_id = teams.id
+        LEFT JOIN season_recaps ON season_recaps.season_id = seasons.id AND status = 'complete'
         WHERE manager_id = $2) AS seasons
      FROM managers WHERE league_id = $1 AND id = $2`,
     [leagueId, managerId],

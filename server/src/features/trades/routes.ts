@@ -4,6 +4,7 @@ import type { Context } from '../../context';
 import type { Routers } from '../../feature';
 import { requireFound } from '../../http/apiError';
 import { parseId, parseInput } from '../../http/input';
+import { countComments } from '../feed/commentQueries';
 import { listRosterMoves, listTraderTotals, listTrades, listTradesByIds, listValuedRosters } from './queries';
 
 export const PAGE_SIZE = 20;
@@ -22,7 +23,9 @@ export function registerRoutes(routers: Routers, { pool }: Context): void {
       listTrades(pool, leagueId, query, PAGE_SIZE + 1),
       query.cursor ? [] : listTraderTotals(pool, leagueId, query.year),
     ]);
-    response.json({ ...toPage(trades), traderTotals } satisfies TradePage);
+    const commentCounts = await countComments(pool, trades.map(trade => trade.id));
+    const rows = trades.map(trade => ({ ...trade, commentCount: commentCounts.get(trade.id) ?? 0 }));
+    response.json({ ...toPage(rows), traderTotals } satisfies TradePage);
   });
 
   routers.member.get('/trades/:tradeId', async (request, response) => {

@@ -1,6 +1,7 @@
 import type { TradedAsset, TradeSummary } from '@rafters/contracts/trades';
 import { groupBy } from 'es-toolkit';
 import type { Season } from '../leagues/seasonQueries';
+import { getSeasonStartMs } from '../values/outlooks';
 import type { TradedPlayerValue } from '../values/queries';
 import type { Transfer } from './sourceQueries';
 import { getPickValueInSeason, type TradeHistory } from './tradeHistory';
@@ -52,7 +53,7 @@ export function summarizeTrades(history: TradeHistory): TradeSummary[] {
       id: tradeId,
       year: season.year,
       week,
-      isOffseason: week === 1 && executedAt < `${season.year}-09`,
+      isOffseason: week === 1 && Date.parse(executedAt) < getSeasonStartMs(season.year),
       executedAt,
       haveRostersReset: season.format === 'redraft' && season.status === 'complete',
       sides: gradeSides(teams, assets),
