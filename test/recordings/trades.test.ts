@@ -28,7 +28,9 @@ async function importTrades(replay, time, externalIdsBySet) {
 
 function findCutoffLeagueId(setName, leagueId = getRecordedLeagueId(setName)) {
   const league = readRecording('sleeper', setName, `v1/league/${leagueId}.json`);
-  return Number(league.season) === CUTOFF.year ? leagueId : findCutoffLeagueId(setName, league.previous_league_id);
+  return Number(league.season) === CUTOFF.year
+    ? leagueId
+    : findCutoffLeagueId(setName, league.previous_league_id);
 }
 
 const readSeasons = setName => readRecording('sleeper', setName, 'expected.json').seasons;
@@ -48,10 +50,15 @@ const truncatedTradesBySet = await importTrades(
 
 /** Ids differ between servers, so an asset is identified by its trade's time and its name. */
 function listValuesAtTrade(trades) {
-  const describeAsset = asset => (asset.kind === 'player' ? asset.player.name : `${asset.kind} ${asset.year} ${asset.round}`);
+  const describeAsset = asset =>
+    asset.kind === 'player' ? asset.player.name : `${asset.kind} ${asset.year} ${asset.round}`;
   return trades
-    .filter(({ year, week }) => year < CUTOFF.year || (year === CUTOFF.year && week <= CUTOFF.lastFinalWeek + 1))
-    .flatMap(trade => listAssets(trade).map(asset => `${trade.executedAt} ${describeAsset(asset)}: ${asset.valueAtTrade}`))
+    .filter(
+      ({ year, week }) => year < CUTOFF.year || (year === CUTOFF.year && week <= CUTOFF.lastFinalWeek + 1),
+    )
+    .flatMap(trade =>
+      listAssets(trade).map(asset => `${trade.executedAt} ${describeAsset(asset)}: ${asset.valueAtTrade}`),
+    )
     .sort();
 }
 
@@ -59,7 +66,9 @@ describe.each(SLEEPER_SET_NAMES)('%s', setName => {
   const trades = tradesBySet[setName];
 
   test('has a grade for each side of every completed trade', () => {
-    const gradedTrades = trades.filter(({ sides }) => sides.length >= 2 && sides.every(side => TRADE_GRADES.includes(side.grade)));
+    const gradedTrades = trades.filter(
+      ({ sides }) => sides.length >= 2 && sides.every(side => TRADE_GRADES.includes(side.grade)),
+    );
 
     expect(gradedTrades).toHaveLength(sumBy(readSeasons(setName), season => season.completed_trade_count));
   });
@@ -74,13 +83,20 @@ describe.each(SLEEPER_SET_NAMES)('%s', setName => {
 });
 
 test('identifies the player of every used pick where each draft is recorded', () => {
-  const usedPicks = tradesBySet['dynasty-superflex'].flatMap(listAssets).filter(asset => asset.kind === 'pick' && asset.year <= 2026);
+  const usedPicks = tradesBySet['dynasty-superflex']
+    .flatMap(listAssets)
+    .filter(asset => asset.kind === 'pick' && asset.year <= 2026);
 
-  expect(Object.keys(countBy(usedPicks, pick => (pick.player ? 'identified' : 'unidentified')))).toEqual(['identified']);
+  expect(Object.keys(countBy(usedPicks, pick => (pick.player ? 'identified' : 'unidentified')))).toEqual([
+    'identified',
+  ]);
 });
 
 test('does not grade nearly all in-season trades A+ or F at the time', () => {
-  const sides = Object.values(tradesBySet).flat().filter(trade => trade.week > 1).flatMap(trade => trade.sides);
+  const sides = Object.values(tradesBySet)
+    .flat()
+    .filter(trade => trade.week > 1)
+    .flatMap(trade => trade.sides);
   const sideCounts = countBy(sides, side => side.results.valueAtTrade?.grade ?? 'none');
   console.log(`Grades at the time of ${sides.length} in-season sides:`, sideCounts);
 

@@ -18,7 +18,8 @@ export function startTruncatedReplay(replayUrl: string, { year, lastFinalWeek }:
   }
 
   async function isAfterCutoff(path: string): Promise<boolean> {
-    const [, kind, pathYear, week = 0] = /(stats|projections)\/nfl\/(?:regular\/)?(\d{4})(?:\/(\d+))?$/.exec(path) ?? [];
+    const [, kind, pathYear, week = 0] =
+      /(stats|projections)\/nfl\/(?:regular\/)?(\d{4})(?:\/(\d+))?$/.exec(path) ?? [];
     const [, leaguePath, leagueKind, leagueWeek] = /^(.+)\/(matchups|transactions)\/(\d+)$/.exec(path) ?? [];
     const responseYear = Number(leaguePath ? (await fetchRecording(leaguePath)).season : pathYear);
     const lastWeek = kind === 'stats' || leagueKind === 'matchups' ? lastFinalWeek : currentWeek;
@@ -29,7 +30,12 @@ export function startTruncatedReplay(replayUrl: string, { year, lastFinalWeek }:
     const body = (await isAfterCutoff(path)) ? null : await fetchRecording(path);
     if (body === null) return next();
     if (path === '/v1/state/nfl')
-      Object.assign(body, { season: String(year), league_season: String(year), week: currentWeek, leg: currentWeek });
+      Object.assign(body, {
+        season: String(year),
+        league_season: String(year),
+        week: currentWeek,
+        leg: currentWeek,
+      });
     if (/^\/v1\/league\/\d+$/.test(path) && Number(body.season) === year) {
       body.status = 'in_season';
       Object.assign(body.settings, { leg: currentWeek, last_scored_leg: lastFinalWeek });

@@ -22,7 +22,10 @@ function describeOrigin(asset: Asset): string | null {
 function AssetPicture({ asset }: { asset: Asset }): ReactElement {
   if (asset.player) return <Jersey player={asset.player} />;
   return (
-    <View aria-hidden className="h-9 w-9 items-center justify-center rounded-[11px] border border-outlineEmphasis bg-cardRaised">
+    <View
+      aria-hidden
+      className="h-9 w-9 items-center justify-center rounded-[11px] border border-outlineEmphasis bg-cardRaised"
+    >
       <AppText variant="figureSmall" color="primaryText" allowFontScaling={false}>
         {asset.kind === 'pick' ? `R${asset.round}` : '$'}
       </AppText>
@@ -54,7 +57,11 @@ export function AssetIdentity({ asset, detail, note }: AssetIdentityProps): Reac
           </AppText>
         )}
         {origin ? (
-          <AppText variant="caption" color={asset.player ? 'primaryText' : 'foregroundSecondary'} numberOfLines={1}>
+          <AppText
+            variant="caption"
+            color={asset.player ? 'primaryText' : 'foregroundSecondary'}
+            numberOfLines={1}
+          >
             {origin}
           </AppText>
         ) : null}

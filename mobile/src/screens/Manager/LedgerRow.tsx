@@ -34,7 +34,10 @@ export function LedgerRow({ leagueId, entry, basis, isFirst, isLast }: LedgerRow
       <View className={clsx(isLast && '-mb-px')}>
         <Row onPress={() => openTrade(entry.tradeId)}>
           <GradeBadge grade={result?.grade} />
-          <RowText title={entry.assetNames} subtitle={joinDetails(entry.year, `from ${entry.partnerNames.join(', ')}`)} />
+          <RowText
+            title={entry.assetNames}
+            subtitle={joinDetails(entry.year, `from ${entry.partnerNames.join(', ')}`)}
+          />
           {basis === 'valueNow' && entry.isGradedAtTrade && (
             <AppText variant="small" color="foregroundMuted" className="text-right">
               Graded at{'\n'}the time

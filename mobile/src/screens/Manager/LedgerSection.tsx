@@ -31,7 +31,11 @@ export function LedgerSection({ leagueId, profile, refreshControl }: SectionProp
     return (
       <ScrollContent refreshControl={refreshControl}>
         {managerCard}
-        <EmptyState icon={ArrowLeftRight} title="No trades on record" message="Each trade by this manager is ranked here, best first." />
+        <EmptyState
+          icon={ArrowLeftRight}
+          title="No trades on record"
+          message="Each trade by this manager is ranked here, best first."
+        />
       </ScrollContent>
     );
   }
@@ -41,7 +45,13 @@ export function LedgerSection({ leagueId, profile, refreshControl }: SectionProp
       data={entries}
       keyExtractor={entry => entry.tradeId}
       renderItem={({ item, index }) => (
-        <LedgerRow leagueId={leagueId} entry={item} basis={basis} isFirst={index === 0} isLast={index === entries.length - 1} />
+        <LedgerRow
+          leagueId={leagueId}
+          entry={item}
+          basis={basis}
+          isFirst={index === 0}
+          isLast={index === entries.length - 1}
+        />
       )}
       ListHeaderComponent={
         <View className="gap-3 px-4 py-3">

@@ -13,7 +13,13 @@ import { listLedgerStats } from './ledger';
 import { ManagerCard } from './ManagerCard';
 
 /** The header's buttons: the viewer's rivalry with this manager, and sharing. */
-export function ManagerActions({ leagueId, profile }: { leagueId: string; profile: ManagerProfile }): ReactElement {
+export function ManagerActions({
+  leagueId,
+  profile,
+}: {
+  leagueId: string;
+  profile: ManagerProfile;
+}): ReactElement {
   const navigation = useNavigation();
   const ownManagerId = useCachedLeague(leagueId)?.managerId;
   return (
@@ -22,7 +28,13 @@ export function ManagerActions({ leagueId, profile }: { leagueId: string; profil
         <IconButton
           icon={Swords}
           label="Your rivalry"
-          onPress={() => navigation.navigate('Rivalry', { leagueId, managerId: ownManagerId, opponentId: profile.managerId })}
+          onPress={() =>
+            navigation.navigate('Rivalry', {
+              leagueId,
+              managerId: ownManagerId,
+              opponentId: profile.managerId,
+            })
+          }
         />
       ) : null}
       <ShareButton leagueId={leagueId} title="Share manager" caption={`${profile.name}, by the numbers.`}>

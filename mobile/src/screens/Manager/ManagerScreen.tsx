@@ -34,7 +34,9 @@ const SKELETON = (
   </>
 );
 
-export function ManagerScreen({ route }: StaticScreenProps<{ leagueId: string; managerId: string }>): ReactElement {
+export function ManagerScreen({
+  route,
+}: StaticScreenProps<{ leagueId: string; managerId: string }>): ReactElement {
   const { leagueId, managerId } = route.params;
   const query = useGetManagerQuery({ leagueId, managerId });
   const refreshControl = useRefreshControl(query, leagueId);
@@ -44,7 +46,10 @@ export function ManagerScreen({ route }: StaticScreenProps<{ leagueId: string; m
 
   const header = (
     <>
-      <Header title="Manager" subtitle={profile && joinDetails(profile.ownerName, formatCount(profile.seasons.length, 'season'))}>
+      <Header
+        title="Manager"
+        subtitle={profile && joinDetails(profile.ownerName, formatCount(profile.seasons.length, 'season'))}
+      >
         {profile && <ManagerActions leagueId={leagueId} profile={profile} />}
       </Header>
       <TabRow tabs={TABS} activeName={sectionName} onSelect={setSectionName} />
@@ -54,7 +59,9 @@ export function ManagerScreen({ route }: StaticScreenProps<{ leagueId: string; m
   return (
     <Screen header={header}>
       <QueryView query={query} skeleton={SKELETON}>
-        {loadedProfile => <Section leagueId={leagueId} profile={loadedProfile} refreshControl={refreshControl} />}
+        {loadedProfile => (
+          <Section leagueId={leagueId} profile={loadedProfile} refreshControl={refreshControl} />
+        )}
       </QueryView>
     </Screen>
   );

@@ -49,7 +49,10 @@ function SeasonRow({ leagueId, season }: { leagueId: string; season: ManagerSeas
           of {season.teamCount}
         </AppText>
       </View>
-      <RowText title={joinDetails(year, describeOutcome(season))} subtitle={joinDetails(formatRecord(season), season.teamName)} />
+      <RowText
+        title={joinDetails(year, describeOutcome(season))}
+        subtitle={joinDetails(formatRecord(season), season.teamName)}
+      />
       <AppText variant="figureSmall" color={getNetColor(luck)}>
         {formatSignedNumber(luck, 1)}
       </AppText>

@@ -5,7 +5,12 @@ const createEntry = (tradeId, received) => ({
   tradeId,
   results: { valueAtTrade: received && calculateTradeResult(received, 900) },
 });
-const ENTRIES = [createEntry('unknown', null), createEntry('D', 810), createEntry('B', 1000), createEntry('C', 950)];
+const ENTRIES = [
+  createEntry('unknown', null),
+  createEntry('D', 810),
+  createEntry('B', 1000),
+  createEntry('C', 950),
+];
 
 test('sorts by net value, with unknown results last', () => {
   expect(sortLedger(ENTRIES, 'valueAtTrade').map(entry => entry.tradeId)).toEqual(['B', 'C', 'D', 'unknown']);

@@ -13,10 +13,17 @@ export function sortLedger(entries: LedgerEntry[], basis: TradeBasis): LedgerEnt
 export function listLedgerStats(entries: LedgerEntry[], basis: TradeBasis): Stat[] {
   const results = entries.flatMap(entry => entry.results[basis] ?? []);
   const { win = 0, loss = 0 } = countBy(results, result => TRADE_OUTCOMES[result.grade]);
-  const net = round(sumBy(results, result => result.net), 2);
+  const net = round(
+    sumBy(results, result => result.net),
+    2,
+  );
   return [
     { label: 'Wins', value: String(win) },
     { label: 'Losses', value: String(loss) },
-    { label: basis === 'pointsSince' ? 'Net points' : 'Net value', value: formatNet(net, basis), color: getNetColor(net) },
+    {
+      label: basis === 'pointsSince' ? 'Net points' : 'Net value',
+      value: formatNet(net, basis),
+      color: getNetColor(net),
+    },
   ];
 }

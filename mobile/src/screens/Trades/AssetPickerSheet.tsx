@@ -15,7 +15,12 @@ interface AssetPickerSheetProps extends SheetControl {
 }
 
 /** Closes on each choice, so that the user sees the grades change. */
-export function AssetPickerSheet({ roster, checkedIds, onToggle, ...sheetProps }: AssetPickerSheetProps): ReactElement {
+export function AssetPickerSheet({
+  roster,
+  checkedIds,
+  onToggle,
+  ...sheetProps
+}: AssetPickerSheetProps): ReactElement {
   function chooseAsset(assetId: string): void {
     sheetProps.onClose();
     onToggle(assetId);
@@ -24,7 +29,9 @@ export function AssetPickerSheet({ roster, checkedIds, onToggle, ...sheetProps }
   return (
     <Sheet title={`${roster.name} send`} {...sheetProps}>
       {roster.assets.length === 0 ? (
-        <AppText color="foregroundSecondary">This team has no players yet. Rosters fill after the draft.</AppText>
+        <AppText color="foregroundSecondary">
+          This team has no players yet. Rosters fill after the draft.
+        </AppText>
       ) : (
         <ListCard>
           {roster.assets.map(asset => {

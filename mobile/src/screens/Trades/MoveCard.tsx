@@ -26,7 +26,10 @@ function isInvolved({ fromManagerId, toManagerId }: MovedPlayer, managerId: stri
 export function MoveCard({ league, move }: { league: League; move: RosterMove }): ReactElement {
   const { openManager, openPlayer } = useLeagueLinks(league.id);
   const sections = league.managers
-    .map(manager => ({ manager, players: move.players.filter(player => isInvolved(player, manager.managerId)) }))
+    .map(manager => ({
+      manager,
+      players: move.players.filter(player => isInvolved(player, manager.managerId)),
+    }))
     .filter(({ players }) => players.length > 0);
 
   return (
@@ -35,7 +38,10 @@ export function MoveCard({ league, move }: { league: League; move: RosterMove })
         <View key={manager.managerId}>
           <Row onPress={() => openManager(manager.managerId)}>
             <Avatar subject={manager} />
-            <RowText title={manager.name} subtitle={joinDetails(MOVE_TYPE_NAMES[move.type], format(move.executedAt, 'MMM d, yyyy'))} />
+            <RowText
+              title={manager.name}
+              subtitle={joinDetails(MOVE_TYPE_NAMES[move.type], format(move.executedAt, 'MMM d, yyyy'))}
+            />
             {move.waiverBid !== null && (
               <AppText variant="figure" color="highlightText">
                 ${move.waiverBid}

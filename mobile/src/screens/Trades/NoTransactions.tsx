@@ -18,16 +18,37 @@ interface NoTransactionsProps extends FilteredListProps {
   message: string;
 }
 
-export function NoTransactions({ league, filters, onClearFilters, icon, noun, message }: NoTransactionsProps): ReactElement {
+export function NoTransactions({
+  league,
+  filters,
+  onClearFilters,
+  icon,
+  noun,
+  message,
+}: NoTransactionsProps): ReactElement {
   const seasons = league.seasons.filter(({ year }) => year === (filters.year ?? year));
   const isFiltered = filters.year !== undefined || filters.managerId !== undefined;
   const action = isFiltered ? { label: 'Clear filters', onPress: onClearFilters } : undefined;
 
   if (seasons.length > 0 && seasons.every(season => season.coverage === 'scores_only')) {
     const period = filters.year ?? 'this league';
-    return <EmptyState icon={icon} title="Scores only" message={`Your platform didn't keep the ${noun} of ${period}.`} action={action} />;
+    return (
+      <EmptyState
+        icon={icon}
+        title="Scores only"
+        message={`Your platform didn't keep the ${noun} of ${period}.`}
+        action={action}
+      />
+    );
   }
   if (isFiltered)
-    return <EmptyState icon={icon} title={`No ${noun} found`} message="Try another season or manager." action={action} />;
+    return (
+      <EmptyState
+        icon={icon}
+        title={`No ${noun} found`}
+        message="Try another season or manager."
+        action={action}
+      />
+    );
   return <EmptyState icon={icon} title={`No ${noun} yet`} message={message} />;
 }

@@ -8,7 +8,11 @@ import { Card } from '../../components/Layout/Card';
 import { AppText } from '../../components/Text/AppText';
 
 /** What each team gets, in full, for a shared image. */
-export function ReceivedAssetsCard({ sides }: { sides: (TeamSummary & { assets: Asset[] })[] }): ReactElement {
+export function ReceivedAssetsCard({
+  sides,
+}: {
+  sides: (TeamSummary & { assets: Asset[] })[];
+}): ReactElement {
   return (
     <Card>
       {sides.map(side => (

@@ -30,11 +30,16 @@ interface ScorecardProps {
 
 /** Each side's share of what changed hands, in its manager's colour. */
 function BalanceBar({ sides }: { sides: ScorecardSide[] }): ReactElement {
-  const segments = sides.flatMap(({ team, result }) => (result && result.received > 0 ? { team, result } : []));
+  const segments = sides.flatMap(({ team, result }) =>
+    result && result.received > 0 ? { team, result } : [],
+  );
   return (
     <View aria-hidden className="h-2 flex-row gap-0.5 overflow-hidden rounded-full bg-inset">
       {segments.map(({ team, result }) => (
-        <View key={team.teamId} style={{ flex: result.received, backgroundColor: getManagerColor(team.colorIndex) }} />
+        <View
+          key={team.teamId}
+          style={{ flex: result.received, backgroundColor: getManagerColor(team.colorIndex) }}
+        />
       ))}
     </View>
   );

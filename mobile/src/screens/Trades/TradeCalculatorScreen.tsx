@@ -25,12 +25,23 @@ export function TradeCalculatorScreen({
   const ownManagerId = useCachedLeague(leagueId)?.managerId ?? null;
   const query = useListRostersQuery({ leagueId });
   const refreshControl = useRefreshControl(query, leagueId);
-  const [firstSelection, setFirstSelection] = useState<OfferSelection>({ managerId: ownManagerId, sentAssetIds: [] });
-  const [secondSelection, setSecondSelection] = useState<OfferSelection>({ managerId: partnerManagerId, sentAssetIds: [] });
+  const [firstSelection, setFirstSelection] = useState<OfferSelection>({
+    managerId: ownManagerId,
+    sentAssetIds: [],
+  });
+  const [secondSelection, setSecondSelection] = useState<OfferSelection>({
+    managerId: partnerManagerId,
+    sentAssetIds: [],
+  });
 
   const sides = gradeOffer(query.currentData?.items ?? [], firstSelection, secondSelection);
   const [firstSide, secondSide] = sides;
-  const scorecardProps = { leagueId, sides, basis: 'valueNow', verdict: describeOfferVerdict(sides) } as const;
+  const scorecardProps = {
+    leagueId,
+    sides,
+    basis: 'valueNow',
+    verdict: describeOfferVerdict(sides),
+  } as const;
 
   const header = (
     <Header title="Trade calculator" subtitle="At this week's values">
@@ -66,7 +77,11 @@ export function TradeCalculatorScreen({
                 <GradeExplanationLink />
               </>
             ) : (
-              <EmptyState icon={Scale} title="No rosters yet" message="The calculator opens once a season has been imported." />
+              <EmptyState
+                icon={Scale}
+                title="No rosters yet"
+                message="The calculator opens once a season has been imported."
+              />
             )}
           </ScrollContent>
         )}

@@ -25,7 +25,9 @@ function hasEstimate(trade: TradeSummary): boolean {
   return trade.sides.some(side => side.assets.some(asset => asset.isEstimate));
 }
 
-export function TradeDetailScreen({ route }: StaticScreenProps<{ leagueId: string; tradeId: string }>): ReactElement {
+export function TradeDetailScreen({
+  route,
+}: StaticScreenProps<{ leagueId: string; tradeId: string }>): ReactElement {
   const { leagueId, tradeId } = route.params;
   const league = useCachedLeague(leagueId);
   const query = useGetTradeQuery({ leagueId, tradeId });
@@ -47,7 +49,10 @@ export function TradeDetailScreen({ route }: StaticScreenProps<{ leagueId: strin
 
   return (
     <Screen header={header}>
-      <QueryView query={{ ...query, currentData: league && trade && { league, trade } }} skeleton={<TradeSkeleton />}>
+      <QueryView
+        query={{ ...query, currentData: league && trade && { league, trade } }}
+        skeleton={<TradeSkeleton />}
+      >
         {loaded => (
           <ThreadList league={loaded.league} threadId={tradeId} refreshControl={refreshControl}>
             <TradeScorecards leagueId={leagueId} trade={loaded.trade} />

@@ -8,7 +8,13 @@ function listSides(trade: TradeSummary, basis: TradeBasis): ScorecardSide[] {
 }
 
 /** The grades by value. Once a redraft league's rosters have reset, the grades by points follow in an equal card. */
-export function TradeScorecards({ leagueId, trade }: { leagueId: string; trade: TradeSummary }): ReactElement {
+export function TradeScorecards({
+  leagueId,
+  trade,
+}: {
+  leagueId: string;
+  trade: TradeSummary;
+}): ReactElement {
   const sidesAtTrade = listSides(trade, 'valueAtTrade');
   const sidesNow = listSides(trade, 'valueNow');
   const sidesByPoints = listSides(trade, 'pointsSince');

@@ -24,7 +24,13 @@ function GradeCaption({ grade }: { grade: TradeGrade }): ReactElement {
   );
 }
 
-function ValueColumns({ valueAtTrade, valueNow, isEstimate, gradeAtTrade, gradeNow }: ValueColumnsProps): ReactElement {
+function ValueColumns({
+  valueAtTrade,
+  valueNow,
+  isEstimate,
+  gradeAtTrade,
+  gradeNow,
+}: ValueColumnsProps): ReactElement {
   const isMarked = isEstimate && valueAtTrade !== null;
   return (
     <>
@@ -79,7 +85,11 @@ export function TradeSideCard({ leagueId, trade, side }: TradeSideCardProps): Re
         const { player } = asset;
         return (
           <Row key={index} onPress={player ? () => openPlayer(player.playerId) : undefined}>
-            <AssetIdentity asset={asset} detail={describePointsSince(asset.pointsSince)} note={describeSender(asset)} />
+            <AssetIdentity
+              asset={asset}
+              detail={describePointsSince(asset.pointsSince)}
+              note={describeSender(asset)}
+            />
             <ValueColumns {...asset} />
           </Row>
         );
@@ -87,7 +97,10 @@ export function TradeSideCard({ leagueId, trade, side }: TradeSideCardProps): Re
       <View className="bg-cardRaised">
         <Row onPress={() => openManager(side.managerId)}>
           <Avatar subject={side} />
-          <RowText title={assets.length > 0 ? 'Total' : 'Nothing'} subtitle={describePointsSince(side.pointsSince)} />
+          <RowText
+            title={assets.length > 0 ? 'Total' : 'Nothing'}
+            subtitle={describePointsSince(side.pointsSince)}
+          />
           <ValueColumns
             valueAtTrade={side.valueAtTrade}
             valueNow={side.valueNow}

@@ -41,7 +41,13 @@ function LeaderCard({ league, title, total }: LeaderCardProps): ReactElement | n
 }
 
 /** The first and last of `totals`, unless every trade is dead even. */
-export function TraderLeaders({ league, totals }: { league: League; totals: TraderTotal[] }): ReactElement | null {
+export function TraderLeaders({
+  league,
+  totals,
+}: {
+  league: League;
+  totals: TraderTotal[];
+}): ReactElement | null {
   const [bestTotal, worstTotal] = [totals[0], totals.at(-1)];
   if (!bestTotal || !worstTotal || bestTotal.netValue === 0) return null;
   return (

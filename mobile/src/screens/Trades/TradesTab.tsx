@@ -21,7 +21,12 @@ export function TradesTab({ league }: { league: League }): ReactElement {
   return (
     <>
       <View className="flex-row items-center gap-2.5 px-4 pt-3">
-        <SegmentedControl labels={SECTION_NAMES} value={sectionName} onChange={setSectionName} className="flex-1" />
+        <SegmentedControl
+          labels={SECTION_NAMES}
+          value={sectionName}
+          onChange={setSectionName}
+          className="flex-1"
+        />
         <Button
           label="Calculator"
           icon={Scale}
@@ -32,7 +37,12 @@ export function TradesTab({ league }: { league: League }): ReactElement {
       </View>
       <TransactionFilterRow league={league} filters={filters} onChange={setFilters} />
       {/* The key resets the scroll position when a filter changes. */}
-      <List key={JSON.stringify(filters)} league={league} filters={filters} onClearFilters={() => setFilters({})} />
+      <List
+        key={JSON.stringify(filters)}
+        league={league}
+        filters={filters}
+        onClearFilters={() => setFilters({})}
+      />
     </>
   );
 }

@@ -24,7 +24,10 @@ export function TransactionFilterRow({ league, filters, onChange }: TransactionF
   const managerOptions = orderBy(league.managers, ['lastYear', 'name'], ['desc', 'asc']).map(manager => ({
     value: manager.managerId,
     label: manager.name,
-    description: joinDetails(manager.ownerName, manager.lastYear !== newestYear && `Left after ${manager.lastYear}`),
+    description: joinDetails(
+      manager.ownerName,
+      manager.lastYear !== newestYear && `Left after ${manager.lastYear}`,
+    ),
     leading: <Avatar subject={manager} size={32} />,
   }));
 

@@ -34,7 +34,12 @@ export function TransactionList<Item extends { id: string }>({
   const footer = (
     <View className="px-4 pb-4 pt-1.5">
       {query.hasNextPage && (
-        <Button label="Show older" variant="secondary" isLoading={query.isFetchingNextPage} onPress={query.fetchNextPage} />
+        <Button
+          label="Show older"
+          variant="secondary"
+          isLoading={query.isFetchingNextPage}
+          onPress={query.fetchNextPage}
+        />
       )}
     </View>
   );
@@ -43,7 +48,8 @@ export function TransactionList<Item extends { id: string }>({
     <QueryView query={query} skeleton={<SkeletonCards />}>
       {({ pages }) => {
         const items = pages.flatMap(page => page.items);
-        if (items.length === 0) return <ScrollContent refreshControl={refreshControl}>{emptyState}</ScrollContent>;
+        if (items.length === 0)
+          return <ScrollContent refreshControl={refreshControl}>{emptyState}</ScrollContent>;
         return (
           <FlashList
             data={items}

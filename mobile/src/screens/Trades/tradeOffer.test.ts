@@ -1,10 +1,16 @@
 import { gradeOffer } from './tradeOffer';
 
-const ROSTERS = ['a', 'b', 'c'].map(managerId => ({ managerId, assets: [{ id: `${managerId}1`, valueNow: 500 }] }));
+const ROSTERS = ['a', 'b', 'c'].map(managerId => ({
+  managerId,
+  assets: [{ id: `${managerId}1`, valueNow: 500 }],
+}));
 const selectAssets = (managerId, ...sentAssetIds) => ({ managerId, sentAssetIds });
 
 test('has no result before anything is sent', () => {
-  expect(gradeOffer(ROSTERS, selectAssets('a'), selectAssets('b')).map(side => side.result)).toEqual([null, null]);
+  expect(gradeOffer(ROSTERS, selectAssets('a'), selectAssets('b')).map(side => side.result)).toEqual([
+    null,
+    null,
+  ]);
 });
 
 test('ignores an asset that has left the roster', () => {

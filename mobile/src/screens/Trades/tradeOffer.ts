@@ -16,7 +16,11 @@ export interface OfferSide {
   result: TradeResult | null;
 }
 
-function gradeOfferSide(team: ValuedRoster, sentAssets: RosterAsset[], receivedAssets: RosterAsset[]): OfferSide {
+function gradeOfferSide(
+  team: ValuedRoster,
+  sentAssets: RosterAsset[],
+  receivedAssets: RosterAsset[],
+): OfferSide {
   const sumValues = (assets: RosterAsset[]): number => sumBy(assets, asset => asset.valueNow);
   const isEmpty = sentAssets.length + receivedAssets.length === 0;
   const result = isEmpty ? null : calculateTradeResult(sumValues(receivedAssets), sumValues(sentAssets));
@@ -27,7 +31,11 @@ function gradeOfferSide(team: ValuedRoster, sentAssets: RosterAsset[], receivedA
  * Returns both graded sides, or none if there are fewer than two `rosters`. A selection whose manager has no roster gets the
  * first roster that the other side does not use.
  */
-export function gradeOffer(rosters: ValuedRoster[], first: OfferSelection, second: OfferSelection): OfferSide[] {
+export function gradeOffer(
+  rosters: ValuedRoster[],
+  first: OfferSelection,
+  second: OfferSelection,
+): OfferSide[] {
   function findRoster(managerId: string | null, excludedManagerId?: string | null): ValuedRoster | undefined {
     const candidates = rosters.filter(roster => roster.managerId !== excludedManagerId);
     return candidates.find(roster => roster.managerId === managerId) ?? candidates[0];
@@ -38,5 +46,8 @@ export function gradeOffer(rosters: ValuedRoster[], first: OfferSelection, secon
   if (!firstTeam || !secondTeam) return [];
   const firstAssets = firstTeam.assets.filter(asset => first.sentAssetIds.includes(asset.id));
   const secondAssets = secondTeam.assets.filter(asset => second.sentAssetIds.includes(asset.id));
-  return [gradeOfferSide(firstTeam, firstAssets, secondAssets), gradeOfferSide(secondTeam, secondAssets, firstAssets)];
+  return [
+    gradeOfferSide(firstTeam, firstAssets, secondAssets),
+    gradeOfferSide(secondTeam, secondAssets, firstAssets),
+  ];
 }

@@ -17,9 +17,13 @@ test.each([
   [[100, 50], [100, 100], 'Owls won it on the day. It is even now.'],
   [[], [1000, 701], 'Owls now lead by 29%.'],
 ])('describes %j then and %j now as "%s"', (valuesAtTrade, valuesNow, expectedVerdict) => {
-  expect(describeValueVerdict(createSides(...valuesAtTrade), createSides(...valuesNow))).toBe(expectedVerdict);
+  expect(describeValueVerdict(createSides(...valuesAtTrade), createSides(...valuesNow))).toBe(
+    expectedVerdict,
+  );
 });
 
 test('says how much would even out an offer', () => {
-  expect(describeOfferVerdict(createSides(4000, 3000))).toBe('Owls win by 25%. Sending 1,000 more would even it out.');
+  expect(describeOfferVerdict(createSides(4000, 3000))).toBe(
+    'Owls win by 25%. Sending 1,000 more would even it out.',
+  );
 });

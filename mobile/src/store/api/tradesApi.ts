@@ -1,6 +1,12 @@
 import type { ItemList, Page } from '@rafters/contracts/http';
 import type { ManagerProfile } from '@rafters/contracts/managers';
-import type { RosterMove, TradePage, TradeSummary, TransactionFilters, ValuedRoster } from '@rafters/contracts/trades';
+import type {
+  RosterMove,
+  TradePage,
+  TradeSummary,
+  TransactionFilters,
+  ValuedRoster,
+} from '@rafters/contracts/trades';
 import { useAppSelector } from '../hooks';
 import { api, getLeagueTags, type LeagueArguments } from './api';
 

@@ -113,7 +113,9 @@ export function listRosterMoves(
 }
 
 export function listValuedRosters(database: Database, leagueId: string): Promise<ValuedRoster[]> {
-  return queryColumn(database, `SELECT roster FROM valued_rosters WHERE league_id = $1 ORDER BY roster ->> 'name', team_id`, [
-    leagueId,
-  ]);
+  return queryColumn(
+    database,
+    `SELECT roster FROM valued_rosters WHERE league_id = $1 ORDER BY roster ->> 'name', team_id`,
+    [leagueId],
+  );
 }

@@ -23,7 +23,10 @@ export function registerRoutes(routers: Routers, { pool }: Context): void {
       listTrades(pool, leagueId, query, PAGE_SIZE + 1),
       query.cursor ? [] : listTraderTotals(pool, leagueId, query.year),
     ]);
-    const commentCounts = await countComments(pool, trades.map(trade => trade.id));
+    const commentCounts = await countComments(
+      pool,
+      trades.map(trade => trade.id),
+    );
     const rows = trades.map(trade => ({ ...trade, commentCount: commentCounts.get(trade.id) ?? 0 }));
     response.json({ ...toPage(rows), traderTotals } satisfies TradePage);
   });
