@@ -1,10 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { MAX_POST_LENGTH, type PollDraft } from '@rafters/contracts/feed';
 import { countCharacters } from '@rafters/contracts/text';
-import { useNavigation, usePreventRemove, type StaticScreenProps } from '@react-navigation/native';
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import ChartBar from 'lucide-react-native/icons/chart-bar';
 import ImageIcon from 'lucide-react-native/icons/image';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useController, useForm, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { Button } from '../../components/Button/Button';
@@ -14,7 +14,7 @@ import { FormTextField } from '../../components/Input/FormTextField';
 import { Header } from '../../components/Layout/Header';
 import { Screen } from '../../components/Layout/Screen';
 import { ScrollContent } from '../../components/Layout/ScrollContent';
-import { ConfirmSheet } from '../../components/Sheet/ConfirmSheet';
+import { DiscardChangesSheet } from '../../components/Sheet/DiscardChangesSheet';
 import { useCachedLeague } from '../../store/api/leaguesApi';
 import { useAppDispatch } from '../../store/hooks';
 import { postSender } from '../../store/queue/feedSenders';
@@ -44,23 +44,22 @@ export function PostEditorScreen({
   const { field: poll } = useController({ control, name: 'poll' });
   const { field: image } = useController({ control, name: 'image' });
 
-  const [stage, setStage] = useState<'editing' | 'confirmingDiscard' | 'closing'>('editing');
-  usePreventRemove(formState.isDirty && stage !== 'closing', () => setStage('confirmingDiscard'));
+  const { isDirty, isSubmitting, isSubmitSuccessful } = formState;
+  // The screen closes after the render in which DiscardChangesSheet stops guarding it.
   useEffect(() => {
-    if (stage === 'closing') navigation.goBack();
-  }, [stage, navigation]);
+    if (isSubmitSuccessful) navigation.goBack();
+  }, [isSubmitSuccessful, navigation]);
 
   const submitPost = handleSubmit(({ image: attachedImage, ...fields }) => {
     void dispatch(enqueueWrite(postSender, leagueId, fields, attachedImage));
     if (clientId) void dispatch(discardWrite(clientId));
-    setStage('closing');
   });
 
   return (
     <Screen
       header={<Header title={clientId ? 'Edit post' : 'New post'} subtitle={league?.name} />}
       footer={
-        <Button label="Post" onPress={submitPost} isLoading={formState.isSubmitting || stage === 'closing'} />
+        <Button label="Post" onPress={submitPost} isLoading={isSubmitting || isSubmitSuccessful} />
       }
     >
       <ScrollContent>
@@ -97,13 +96,7 @@ export function PostEditorScreen({
           )}
         </View>
       </ScrollContent>
-      <ConfirmSheet
-        title={clientId ? 'Discard your changes?' : 'Discard this post?'}
-        message="What you wrote here will be lost."
-        action={{ label: 'Discard', onPress: () => setStage('closing') }}
-        isOpen={stage === 'confirmingDiscard'}
-        onClose={() => setStage('editing')}
-      />
+      <DiscardChangesSheet hasChanges={isDirty && !isSubmitSuccessful} />
     </Screen>
   );
 }

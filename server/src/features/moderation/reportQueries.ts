@@ -12,6 +12,9 @@ const MEMBER_CONTENT = `(
   UNION ALL
   SELECT 'comment', id, author_id, body, NULL, created_at FROM comments
   WHERE league_id = $1 AND deleted_at IS NULL
+  UNION ALL
+  SELECT 'message', id, sender_id, body, image_id, sent_at FROM messages
+  WHERE league_id = $1 AND deleted_at IS NULL
 ) AS content`;
 
 export async function findContentAuthorId(
