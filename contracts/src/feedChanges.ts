@@ -5,7 +5,7 @@ import type { Comment, Reaction } from './threads';
 // These functions edit their first argument, which on the phone is an Immer draft of the query cache.
 
 /** Returns `entries` with the entry of `userId` replaced by `entry`, in the server's order. */
-function replaceUserEntry<Entry extends { userId: string }>(
+export function replaceUserEntry<Entry extends { userId: string }>(
   entries: Entry[],
   userId: string,
   entry: Entry | null,

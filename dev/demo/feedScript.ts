@@ -31,7 +31,7 @@ export const DYNASTY_POSTS: ScriptedPost[] = [
     memberIndex: 4,
     body: "Trade block: everyone except my kicker, who is carrying this team.\n\nSerious offers only. Big Mike, that doesn't include you.",
     reactions: '😂 😂 🗑️ 👍',
-    comments: [[6, 'Three bench guys for your best player is a serious offer.', '🗑️ 🗑️']],
+    comments: [[7, 'Three bench guys for your best player is a serious offer.', '🗑️ 🗑️']],
   },
   {
     hoursAgo: 21,
@@ -74,10 +74,10 @@ export const WEEK_THREADS: ScriptedThread[] = [
   {
     reactions: '🔥 😂 🔥 🔥 😂 🔥 😮',
     comments: [
-      [3, 'I would like the bench award to be private, please.', '😂 😂 😂'],
-      [7, 'Stat corrections come out Thursday. I have not conceded.'],
+      [6, 'I would like the bench award to be private, please.', '😂 😂 😂'],
+      [8, 'Stat corrections come out Thursday. I have not conceded.'],
       [1, 'You say that every week.', '👍'],
-      [7, 'And one week I will be right.'],
+      [8, 'And one week I will be right.'],
     ],
   },
   { reactions: '😮 🔥 👍 🔥', comments: [[8, 'That blowout should come with a content warning.', '😂']] },

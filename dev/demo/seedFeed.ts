@@ -5,7 +5,14 @@ import { createFeedClient } from '../../test/support/feedActions';
 import { uploadImage } from '../../test/support/imageActions';
 import type { DevelopmentServer } from '../developmentServer';
 import type { DemoLeagues } from './demoLeagues';
-import { DYNASTY_POSTS, REDRAFT_POSTS, TRADE_THREADS, WEEK_THREADS, type ScriptedPost, type ScriptedThread } from './feedScript';
+import {
+  DYNASTY_POSTS,
+  REDRAFT_POSTS,
+  TRADE_THREADS,
+  WEEK_THREADS,
+  type ScriptedPost,
+  type ScriptedThread,
+} from './feedScript';
 import { drawTrophyShelf } from './trophyShelf';
 
 type DemoLeague = DemoLeagues['dynasty'];
@@ -32,7 +39,11 @@ async function addReactions(demoLeague: DemoLeague, targetId: string, reactions?
   await Promise.all(emojis.map((emoji, index) => feeds[index].sendReaction(targetId, emoji).expect(204)));
 }
 
-async function addThread(demoLeague: DemoLeague, threadId: string, { reactions, comments = [] }: ScriptedThread) {
+async function addThread(
+  demoLeague: DemoLeague,
+  threadId: string,
+  { reactions, comments = [] }: ScriptedThread,
+) {
   await addReactions(demoLeague, threadId, reactions);
   for (const [memberIndex, body, commentReactions] of comments) {
     const comment = await listFeedClients(demoLeague)[memberIndex].createComment(threadId, body);
@@ -46,7 +57,9 @@ async function addMemberPost(demoLeague: DemoLeague, script: ScriptedPost): Prom
   const author = demoLeague.members[memberIndex];
   const imageUrl = hasPhoto ? await uploadImage(author, demoLeague.leaguePath, drawTrophyShelf()) : null;
   const post = await feeds[memberIndex].createPost(body, { imageUrl, poll });
-  await Promise.all(votes.map((vote, index) => feeds.toReversed()[index].sendVote(post.id, vote).expect(204)));
+  await Promise.all(
+    votes.map((vote, index) => feeds.toReversed()[index].sendVote(post.id, vote).expect(204)),
+  );
   await addThread(demoLeague, post.id, script);
   return { postId: post.id, hoursAgo };
 }
@@ -55,11 +68,10 @@ async function addMemberPost(demoLeague: DemoLeague, script: ScriptedPost): Prom
 async function postRecentEvents({ context, platforms }: DevelopmentServer, { league }: DemoLeague) {
   const season = await getSeason(context.pool, league.id);
   const baselineWeek = season.lastFinalWeek - WEEK_THREADS.length;
-  await context.pool.query('UPDATE feed_baselines SET last_final_week = $2, last_trade_at = $3 WHERE league_id = $1', [
-    league.id,
-    baselineWeek,
-    platforms.world.getFirstKickoff(season.year, baselineWeek),
-  ]);
+  await context.pool.query(
+    'UPDATE feed_baselines SET last_final_week = $2, last_trade_at = $3 WHERE league_id = $1',
+    [league.id, baselineWeek, platforms.world.getFirstKickoff(season.year, baselineWeek)],
+  );
   await postNewEvents(context, { leagueId: league.id, changedSeasonIds: [season.id], isFirstImport: false });
 }
 

@@ -30,6 +30,11 @@ async function commentOnPoll(app: RenderedApp, text: string) {
   await app.pressControl('Send');
 }
 
+async function waitForEmptyQueue({ device }: RenderedApp) {
+  const queueKey = [...device.storedValues.keys()].find(key => key.startsWith('queue:'));
+  await waitFor(() => expect(device.storedValues.get(queueKey)).toBe('[]'));
+}
+
 test('a poll with a photo, written offline, is posted once after a restart', async () => {
   const { app, member, callAsCommissioner } = await openPollFeed();
   await app.setConnected(false);
@@ -47,11 +52,26 @@ test('a poll with a photo, written offline, is posted once after a restart', asy
   await restartedApp.findByText('Not sent yet');
   await restartedApp.setConnected(true);
 
-  await waitFor(() => expect(restartedApp.queryByText(/Not sent yet|Sending/)).toBeNull());
+  await waitForEmptyQueue(restartedApp);
   const posts = await callAsCommissioner('listPosts');
   expect(posts.filter(post => post.authorId === member.user.id)).toMatchObject([
     { content: { body: 'Best logo?', image: { width: 4 }, poll: { options: ['Mine', 'Also mine'] } } },
   ]);
+});
+
+test('a comment whose acknowledgement was lost is stored once', async () => {
+  const { app, post, callAsCommissioner } = await openPollFeed();
+  await app.setConnected(false);
+  await commentOnPoll(app, 'Friday works');
+  const unacknowledgedStorage = new Map(app.device.storedValues);
+  await app.setConnected(true);
+  await waitForEmptyQueue(app);
+  await app.unmount();
+  unacknowledgedStorage.forEach((value, key) => app.device.storedValues.set(key, value));
+
+  await waitForEmptyQueue(await launchApp(undefined, app.device));
+
+  expect((await callAsCommissioner('getThread', post.id)).comments).toHaveLength(1);
 });
 
 test('the editor explains why a poll with one option cannot be posted', async () => {

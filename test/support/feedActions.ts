@@ -16,15 +16,19 @@ export function createFeedClient(client: ApiClient, leaguePath: string) {
   return {
     sendPost,
     sendComment,
-    sendReaction: (targetId: string, emoji: string | null) => client.put(`${leaguePath}/reactions/${targetId}`, { emoji }),
-    sendVote: (postId: string, optionIndex: number) => client.put(`${leaguePath}/posts/${postId}/vote`, { optionIndex }),
+    sendReaction: (targetId: string, emoji: string | null) =>
+      client.put(`${leaguePath}/reactions/${targetId}`, { emoji }),
+    sendVote: (postId: string, optionIndex: number) =>
+      client.put(`${leaguePath}/posts/${postId}/vote`, { optionIndex }),
     sendRemoval: (type: 'post' | 'comment', id: string) => client.delete(`${leaguePath}/${type}s/${id}`),
     sendReport: (contentType: string, contentId: string, reason = 'spam') =>
       client.post(`${leaguePath}/reports`, { contentType, contentId, reason }),
-    createPost: async (body: string, fields?: object): Promise<Post> => (await sendPost(body, fields).expect(201)).body,
+    createPost: async (body: string, fields?: object): Promise<Post> =>
+      (await sendPost(body, fields).expect(201)).body,
     createComment: async (threadId: string, body: string): Promise<Comment> =>
       (await sendComment(threadId, body).expect(201)).body.comment,
     listPosts: (): Promise<Post[]> => listAllItems(client, `${leaguePath}/posts`),
-    getThread: async (threadId: string): Promise<Thread> => (await client.get(`${leaguePath}/threads/${threadId}`).expect(200)).body,
+    getThread: async (threadId: string): Promise<Thread> =>
+      (await client.get(`${leaguePath}/threads/${threadId}`).expect(200)).body,
   };
 }

@@ -24,8 +24,11 @@ export async function captureThreads({ openApp, captureScreen, commissioner }: S
   const page = await openApp(commissioner);
   await openLeagueTab(page, 'Feed');
   await pressControl(page, 'Week 10 results');
-  await waitForText(page, 'Won');
+  await waitForText(page, 'Stat corrections');
   await captureScreen(page, 'week-results');
+  await pressControl(page, 'All scores');
+  await waitForText(page, 'Won');
+  await captureScreen(page, 'week-scores');
   await pressControl(page, 'Back');
   await page.getByText('Last place punishment').click();
   await pressControl(page, 'React to comment');
@@ -59,7 +62,13 @@ export async function captureEditor({ openApp, captureScreen, member }: SceneCon
   await captureScreen(page, 'refused');
 }
 
-export async function captureOffseason({ openApp, captureScreen, commissioner, redraft, server }: SceneContext) {
+export async function captureOffseason({
+  openApp,
+  captureScreen,
+  commissioner,
+  redraft,
+  server,
+}: SceneContext) {
   const page = await openApp(commissioner);
   await openLeagueTab(page, 'Feed', redraft.league.name);
   await waitForText(page, 'Where are we drafting');

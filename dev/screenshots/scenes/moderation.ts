@@ -9,8 +9,12 @@ async function openSettingsRow(page: Page, label: string) {
 }
 
 export async function captureReports({ openApp, captureScreen, commissioner, dynasty }: SceneContext) {
-  const [author, firstReporter, secondReporter] = dynasty.members.slice(6).map(member => createFeedClient(member, dynasty.leaguePath));
-  const post = await author.createPost('Guaranteed lineup locks, only $49 a week. Message me before kickoff!');
+  const [author, firstReporter, secondReporter] = dynasty.members
+    .slice(6)
+    .map(member => createFeedClient(member, dynasty.leaguePath));
+  const post = await author.createPost(
+    'Guaranteed lineup locks, only $49 a week. Message me before kickoff!',
+  );
   await firstReporter.sendReport('post', post.id, 'spam');
   await secondReporter.sendReport('post', post.id, 'other');
 

@@ -9,7 +9,9 @@ export * from './common';
 /** Returns a league whose commissioner has posted the poll "Draft night?". */
 export async function createLeagueWithPoll(server: TestServer) {
   const { leaguePath, commissioner, member } = await server.createLeague({ lastFinalWeek: 0 });
-  const post = await createFeedClient(commissioner, leaguePath).createPost('Draft night?', { poll: { options: ['Friday', 'Sunday'] } });
+  const post = await createFeedClient(commissioner, leaguePath).createPost('Draft night?', {
+    poll: { options: ['Friday', 'Sunday'] },
+  });
   return { leaguePath, post, commissioner: commissioner.session, member: member.session };
 }
 
@@ -25,7 +27,15 @@ export async function createLeagueWithAutoPosts(server: TestServer) {
 }
 
 /** Calls a `FeedClient` method as another phone would. The `send` methods return their response's status. */
-export async function callFeed(server: TestServer, { token }: Session, leaguePath: string, methodName: keyof FeedClient, ...parameters: unknown[]) {
-  const result = await createFeedClient(createApiClient(server.url, token), leaguePath)[methodName](...parameters);
+export async function callFeed(
+  server: TestServer,
+  { token }: Session,
+  leaguePath: string,
+  methodName: keyof FeedClient,
+  ...parameters: unknown[]
+) {
+  const result = await createFeedClient(createApiClient(server.url, token), leaguePath)[methodName](
+    ...parameters,
+  );
   return result.status ?? result;
 }

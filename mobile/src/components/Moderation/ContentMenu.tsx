@@ -4,7 +4,7 @@ import Ban from 'lucide-react-native/icons/ban';
 import Flag from 'lucide-react-native/icons/flag';
 import Trash from 'lucide-react-native/icons/trash';
 import UserX from 'lucide-react-native/icons/user-x';
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useRemoveMemberMutation } from '../../store/api/membersApi';
 import { useBlockUserMutation } from '../../store/api/moderationApi';
 import { useAppSelector } from '../../store/hooks';
@@ -19,6 +19,8 @@ import { ReportSheet } from './ReportSheet';
 interface ContentMenuProps extends SheetControl {
   league: League;
   content: ContentReference;
+  /** Shown above the actions. */
+  children?: ReactNode;
 }
 
 /** The moderation actions for `content` that the viewer's role allows, each with its confirmation. */

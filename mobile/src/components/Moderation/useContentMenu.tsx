@@ -10,8 +10,11 @@ interface ContentMenuControl {
   menu: ReactNode;
 }
 
-/** One moderation menu for all the rows of a list. */
-export function useContentMenu(league: League): ContentMenuControl {
+/** One moderation menu for all the rows of a list. `renderHeader` adds content above the actions. */
+export function useContentMenu(
+  league: League,
+  renderHeader?: (content: ContentReference, closeMenu: () => void) => ReactNode,
+): ContentMenuControl {
   // The content outlives `isOpen`, because the confirmations open after the menu has closed.
   const [content, setContent] = useState<ContentReference>();
   const [isOpen, setIsOpen] = useState(false);
@@ -19,11 +22,14 @@ export function useContentMenu(league: League): ContentMenuControl {
     setContent(selectedContent);
     setIsOpen(true);
   }, []);
+  const closeMenu = (): void => setIsOpen(false);
 
   return {
     openMenu,
     menu: content && (
-      <ContentMenu league={league} content={content} isOpen={isOpen} onClose={() => setIsOpen(false)} />
+      <ContentMenu league={league} content={content} isOpen={isOpen} onClose={closeMenu}>
+        {renderHeader?.(content, closeMenu)}
+      </ContentMenu>
     ),
   };
 }

@@ -24,21 +24,22 @@ function moveToComposer({ clientId, payload }: QueuedWrite<CommentPayload>): App
   };
 }
 
-export function QueuedCommentRow({
-  league,
-  write,
-}: {
+interface QueuedCommentRowProps {
   league: League;
   write: QueuedWrite<CommentPayload>;
-}): ReactElement {
+  /** False if the thread has no composer to move the text to. */
+  canEdit: boolean;
+}
+
+export function QueuedCommentRow({ league, write, canEdit }: QueuedCommentRowProps): ReactElement {
   const dispatch = useAppDispatch();
   const userId = useAppSelector(state => state.session.user?.id ?? null);
   return (
     <CommentLayout league={league} authorId={userId} createdAt={write.createdAt}>
-      <AppText color="foregroundSecondary" className="pb-1">
+      <AppText selectable color="foregroundSecondary" className="pb-1">
         {write.payload.body}
       </AppText>
-      <QueuedWriteStatus write={write} onEdit={() => dispatch(moveToComposer(write))} />
+      <QueuedWriteStatus write={write} onEdit={canEdit ? () => dispatch(moveToComposer(write)) : undefined} />
     </CommentLayout>
   );
 }

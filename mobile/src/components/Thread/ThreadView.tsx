@@ -82,7 +82,7 @@ export function ThreadView({
         getItemType={item => ('payload' in item ? 'queued' : 'stored')}
         renderItem={({ item }) =>
           'payload' in item ? (
-            <QueuedCommentRow league={league} write={item} />
+            <QueuedCommentRow league={league} write={item} canEdit={isOpen} />
           ) : (
             <CommentRow
               league={league}

@@ -4,11 +4,13 @@ import { feedApi } from '../../store/api/feedApi';
 import { applyOptimisticChange } from '../../store/api/feedCache';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 
-/** A post, trade or comment, with its reactions. */
+/** A post, trade, comment or message, with its reactions. */
 export interface ReactionTarget {
   league: League;
   targetId: string;
   reactions: Reaction[];
+  /** Saves the reaction to a target outside the feed. */
+  saveReaction?: (emoji: ReactionEmoji | null) => void;
 }
 
 interface OwnReaction {
@@ -17,14 +19,13 @@ interface OwnReaction {
   toggleReaction(emoji: ReactionEmoji): void;
 }
 
-export function useOwnReaction({ league, targetId, reactions }: ReactionTarget): OwnReaction {
+export function useOwnReaction({ league, targetId, reactions, saveReaction }: ReactionTarget): OwnReaction {
   const dispatch = useAppDispatch();
   const userId = useAppSelector(state => state.session.user?.id);
   const ownEmoji = reactions.find(reaction => reaction.userId === userId)?.emoji ?? null;
 
-  function toggleReaction(pressedEmoji: ReactionEmoji): void {
+  function saveFeedReaction(emoji: ReactionEmoji | null): void {
     if (!userId) return;
-    const emoji = pressedEmoji === ownEmoji ? null : pressedEmoji;
     const request = dispatch(
       feedApi.endpoints.setReaction.initiate({ leagueId: league.id, targetId, emoji }, { track: false }),
     );
@@ -34,5 +35,6 @@ export function useOwnReaction({ league, targetId, reactions }: ReactionTarget):
     );
   }
 
-  return { ownEmoji, toggleReaction };
+  const saveEmoji = saveReaction ?? saveFeedReaction;
+  return { ownEmoji, toggleReaction: emoji => saveEmoji(emoji === ownEmoji ? null : emoji) };
 }

@@ -2,7 +2,7 @@ import type { Post, PostFields } from '@rafters/contracts/feed';
 import type { League } from '@rafters/contracts/leagues';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import Newspaper from 'lucide-react-native/icons/newspaper';
-import { useEffect, useRef, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../components/Button/Button';
 import { EmptyState } from '../../components/Feedback/EmptyState';
@@ -24,13 +24,14 @@ import { QueuedPostCard } from './QueuedPostCard';
 
 type FeedItem = Post | QueuedWrite<PostFields>;
 
-/** A new post scrolls into view for a reader near the top, and does not move the list for anyone further down. */
-const CONTENT_POSITION = { autoscrollToTopThreshold: 80 };
+/** Within this scroll offset a new post pushes the list down. Beyond it, the reader's position is kept. */
+const NEAR_TOP_OFFSET = 80;
 
 export function FeedList({ league }: { league: League }): ReactElement {
   const leagueId = league.id;
   const dispatch = useAppDispatch();
   const listRef = useRef<FlashListRef<FeedItem>>(null);
+  const [isNearTop, setIsNearTop] = useState(true);
   // This effect runs before that of the query, which fetches every cached page again.
   useEffect(() => dispatch(dropOlderFeedPages(leagueId)), [dispatch, leagueId]);
   const query = useListPostsInfiniteQuery({ leagueId });
@@ -96,9 +97,12 @@ export function FeedList({ league }: { league: League }): ReactElement {
               />
             }
             ListFooterComponent={footer}
-            onEndReached={() => query.hasNextPage && query.fetchNextPage()}
+            onEndReached={() =>
+              query.hasNextPage && !query.isFetching && !query.isError && query.fetchNextPage()
+            }
             onEndReachedThreshold={1}
-            maintainVisibleContentPosition={CONTENT_POSITION}
+            onScroll={event => setIsNearTop(event.nativeEvent.contentOffset.y < NEAR_TOP_OFFSET)}
+            maintainVisibleContentPosition={{ disabled: isNearTop }}
             refreshControl={refreshControl}
             showsVerticalScrollIndicator={false}
           />

@@ -30,10 +30,7 @@ export function PollOption({ label, percentage, isChosen = false, onPress }: Pol
       )}
     >
       <View
-        className={clsx(
-          'absolute bottom-0 left-0 top-0',
-          isChosen ? 'bg-primary opacity-30' : 'bg-cardRaised opacity-100',
-        )}
+        className={clsx('absolute bottom-0 left-0 top-0 bg-primary', isChosen ? 'opacity-35' : 'opacity-15')}
         style={{ width: `${percentage ?? 0}%` }}
       />
       <View className="min-h-[42px] flex-row items-center gap-2 px-3 py-2">

@@ -58,9 +58,7 @@ export function PostEditorScreen({
   return (
     <Screen
       header={<Header title={clientId ? 'Edit post' : 'New post'} subtitle={league?.name} />}
-      footer={
-        <Button label="Post" onPress={submitPost} isLoading={isSubmitting || isSubmitSuccessful} />
-      }
+      footer={<Button label="Post" onPress={submitPost} isLoading={isSubmitting || isSubmitSuccessful} />}
     >
       <ScrollContent>
         <FormTextField

@@ -2,6 +2,7 @@ import type { Post, Thread } from '@rafters/contracts/feed';
 import type { League } from '@rafters/contracts/leagues';
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { Banner } from '../../components/Feedback/Banner';
 import { QueryView, type QueryResult } from '../../components/Feedback/QueryView';
 import { Header } from '../../components/Layout/Header';
 import { Screen } from '../../components/Layout/Screen';
@@ -12,6 +13,7 @@ import { ThreadView } from '../../components/Thread/ThreadView';
 import { useGetThreadQuery } from '../../store/api/feedApi';
 import { selectCachedPost } from '../../store/api/feedCache';
 import { useCachedLeague } from '../../store/api/leaguesApi';
+import { useBlockedUserIds } from '../../store/api/moderationApi';
 import { useAppSelector } from '../../store/hooks';
 import { PostCard } from './PostCard';
 import { WeekScores } from './WeekScores';
@@ -24,11 +26,16 @@ interface PostThreadProps {
 
 function PostThread({ league, post, query }: PostThreadProps): ReactElement {
   const refreshControl = useRefreshControl(query);
+  const isBlocked = useBlockedUserIds().has(post.authorId);
   const { openMenu, menu } = useContentMenu(league);
   return (
     <>
       <ThreadView league={league} threadId={post.id} query={query} refreshControl={refreshControl}>
-        <PostCard league={league} post={post} onOpenMenu={openMenu} />
+        {isBlocked ? (
+          <Banner message="You blocked the author of this post." />
+        ) : (
+          <PostCard league={league} post={post} onOpenMenu={openMenu} />
+        )}
         {post.content.kind === 'week' && <WeekScores leagueId={league.id} results={post.content.results} />}
       </ThreadView>
       {menu}

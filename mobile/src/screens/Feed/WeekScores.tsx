@@ -1,12 +1,17 @@
 import type { WeekResults } from '@rafters/contracts/autoPosts';
 import type { Matchup } from '@rafters/contracts/matchups';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Avatar } from '../../components/Avatar/Avatar';
+import { ErrorBanner } from '../../components/Feedback/Banner';
+import { Chip } from '../../components/Input/Chip';
 import { ListCard } from '../../components/Layout/Card';
-import { HeaderRow, Row } from '../../components/Layout/Row';
+import { Row } from '../../components/Layout/Row';
 import { ExplanationLink, type Explanation } from '../../components/Sheet/ExplanationLink';
+import { SkeletonRows } from '../../components/Skeleton/Skeleton';
 import { AppText } from '../../components/Text/AppText';
 import { useGetScoreboardQuery } from '../../store/api/rankingsApi';
 import { formatNumber } from '../../utils/formatNumber';
@@ -52,23 +57,19 @@ function MatchupLines({ matchup }: { matchup: Matchup }): ReactElement[] {
   ));
 }
 
-/** Every score of the week, under its awards. */
-export function WeekScores({
-  leagueId,
-  results: { year, week },
-}: {
+interface WeekScoresProps {
   leagueId: string;
   results: WeekResults;
-}): ReactElement {
+}
+
+function Scoreboard({ leagueId, results: { year, week } }: WeekScoresProps): ReactElement {
   const navigation = useNavigation();
-  const matchups = useGetScoreboardQuery({ leagueId, year, week }).currentData?.matchups ?? [];
+  const { currentData: scoreboard, error } = useGetScoreboardQuery({ leagueId, year, week });
+  if (!scoreboard) return error ? <ErrorBanner error={error} /> : <SkeletonRows rowCount={3} />;
 
   return (
     <ListCard>
-      <HeaderRow title={`${year} · Week ${week}`}>
-        <ExplanationLink title="How awards work" explanations={AWARD_EXPLANATIONS} />
-      </HeaderRow>
-      {matchups.map(matchup => (
+      {scoreboard.matchups.map(matchup => (
         <Row
           key={matchup.id}
           onPress={() => navigation.navigate('Matchup', { leagueId, matchupId: matchup.id })}
@@ -79,5 +80,24 @@ export function WeekScores({
         </Row>
       ))}
     </ListCard>
+  );
+}
+
+/** Every score of the week, under its awards. It starts collapsed, so that the comments are in view. */
+export function WeekScores(props: WeekScoresProps): ReactElement {
+  const [isExpanded, setIsExpanded] = useState(false);
+  return (
+    <>
+      <View className="-my-1.5 flex-row items-center justify-between gap-3">
+        <Chip
+          label="All scores"
+          isSelected={isExpanded}
+          trailingIcon={isExpanded ? ChevronUp : ChevronDown}
+          onPress={() => setIsExpanded(!isExpanded)}
+        />
+        <ExplanationLink title="How awards work" explanations={AWARD_EXPLANATIONS} />
+      </View>
+      {isExpanded && <Scoreboard {...props} />}
+    </>
   );
 }

@@ -8,8 +8,18 @@ import { addCachedPost, applyFeedChange } from './feedCache';
 
 const leagueId = 'league';
 const { listPosts } = feedApi.endpoints;
-const createPost = (sequence: number) => ({ id: `post${sequence}`, threadId: `post${sequence}`, sequence, reactions: [] });
-const createReaction = (emoji: string | null) => ({ type: 'reaction', targetId: 'post6', userId: 'user', emoji });
+const createPost = (sequence: number) => ({
+  id: `post${sequence}`,
+  threadId: `post${sequence}`,
+  sequence,
+  reactions: [],
+});
+const createReaction = (emoji: string | null) => ({
+  type: 'reaction',
+  targetId: 'post6',
+  userId: 'user',
+  emoji,
+});
 
 /** It always answers with the same first page, as a response does that was computed before an event. */
 const server = createServer((_request, response) => {

@@ -1,7 +1,7 @@
 import type { FeedChange, Post } from '@rafters/contracts/feed';
 import { addPost, applyChangeToPost, applyChangeToThread } from '@rafters/contracts/feedChanges';
-import type { Page } from '@rafters/contracts/http';
 import { getErrorMessage } from '../../services/apiFailure';
+import { applyLiveUpdate } from '../realtime/applyLiveUpdate';
 import { selectIsOffline } from '../slices/networkSlice';
 import { toastShown } from '../slices/toastSlice';
 import type { AppThunk, RootState } from '../types';
@@ -9,60 +9,31 @@ import { feedApi } from './feedApi';
 
 const { endpoints, util } = feedApi;
 
-/**
- * Runs the idempotent `editCache` now, and again after the query's running request, if any. That request may have been
- * answered before the edit happened on the server, and its response replaces the cached data.
- */
-function editQueryCache(
-  selectQuery: (state: RootState) => { isLoading: boolean },
-  editCache: () => void,
-): AppThunk {
-  return (_dispatch, getState, { watchState }) => {
-    editCache();
-    if (!selectQuery(getState()).isLoading) return;
-    const unsubscribe = watchState(
-      state => selectQuery(state).isLoading,
-      () => {
-        unsubscribe();
-        // A dispatch from inside a store listener would notify the later listeners first, and reverse the edits.
-        void Promise.resolve().then(editCache);
-      },
-    );
-  };
-}
-
-function editFeedPages(leagueId: string, editPages: (pages: Page<Post>[]) => void): AppThunk {
-  return dispatch => {
-    const update = util.updateQueryData('listPosts', { leagueId }, feed => void editPages(feed.pages));
-    dispatch(editQueryCache(endpoints.listPosts.select({ leagueId }), () => dispatch(update)));
-  };
-}
-
 export function addCachedPost(leagueId: string, post: Post): AppThunk {
-  return editFeedPages(leagueId, pages => {
-    // A page holds the posts down to its `nextCursor`. A retry can return a post of a page that is not loaded.
-    const page = pages.find(({ nextCursor }) => nextCursor === null || post.sequence >= Number(nextCursor));
-    if (page) addPost(page.items, post);
-  });
+  return applyLiveUpdate(
+    util.updateQueryData('listPosts', { leagueId }, ({ pages }) => {
+      // A page holds the posts down to its `nextCursor`. A retry can return a post of a page that is not loaded.
+      const page = pages.find(({ nextCursor }) => nextCursor === null || post.sequence >= Number(nextCursor));
+      if (page) addPost(page.items, post);
+    }),
+  );
 }
 
 /** Applies `change` to the league's cached feed and threads. */
 export function applyFeedChange(leagueId: string, change: FeedChange): AppThunk {
-  return (dispatch, getState) => {
+  return applyLiveUpdate((dispatch, getState) => {
     dispatch(
-      editFeedPages(leagueId, pages =>
-        pages.flatMap(page => page.items).forEach(post => applyChangeToPost(post, change)),
-      ),
+      util.updateQueryData('listPosts', { leagueId }, ({ pages }) => {
+        for (const post of pages.flatMap(page => page.items)) applyChangeToPost(post, change);
+      }),
     );
-
-    const threads = util
-      .selectCachedArgsForQuery(getState(), 'getThread')
-      .filter(thread => thread.leagueId === leagueId);
-    for (const thread of threads) {
-      const update = util.updateQueryData('getThread', thread, draft => applyChangeToThread(draft, change));
-      dispatch(editQueryCache(endpoints.getThread.select(thread), () => dispatch(update)));
+    for (const threadArguments of util.selectCachedArgsForQuery(getState(), 'getThread')) {
+      if (threadArguments.leagueId !== leagueId) continue;
+      dispatch(
+        util.updateQueryData('getThread', threadArguments, thread => applyChangeToThread(thread, change)),
+      );
     }
-  };
+  });
 }
 
 /** Shows `change` while `request` runs. If it fails, applies `rollback` and shows why. */

@@ -18,7 +18,8 @@ async function createLeagueAt(options: Partial<LeagueOptions>) {
   return {
     ...testLeague,
     feed,
-    listPostsOfKind: async (kind: string) => (await feed.listPosts()).filter(post => post.content.kind === kind),
+    listPostsOfKind: async (kind: string) =>
+      (await feed.listPosts()).filter(post => post.content.kind === kind),
     /** Plays the league on, to `laterOptions`, and syncs it. */
     async advanceLeague(laterOptions: Partial<LeagueOptions>) {
       source.seasons = generateLeague(world, { seed: source.seed, teamCount: 4, ...laterOptions }).seasons;
@@ -36,7 +37,9 @@ test('the first import creates only the welcome post', async () => {
 });
 
 describe('after four more weeks', async () => {
-  const { feed, source, member, leaguePath, listPostsOfKind, advanceLeague } = await createLeagueAt({ lastFinalWeek: 6 });
+  const { feed, source, member, leaguePath, listPostsOfKind, advanceLeague } = await createLeagueAt({
+    lastFinalWeek: 6,
+  });
   await advanceLeague({ lastFinalWeek: 8 });
   await advanceLeague({ lastFinalWeek: 10 });
   const [season] = source.seasons;
@@ -49,7 +52,10 @@ describe('after four more weeks', async () => {
 
   test("a week's post has the platform's top score", async () => {
     const [post] = await listPostsOfKind('week');
-    const topTeamWeek = maxBy(season.teamWeeks.filter(({ week }) => week === 10), ({ points }) => points);
+    const topTeamWeek = maxBy(
+      season.teamWeeks.filter(({ week }) => week === 10),
+      ({ points }) => points,
+    );
 
     expect(post.content.results.topScore.points).toBe(topTeamWeek.points);
   });
@@ -59,7 +65,9 @@ describe('after four more weeks', async () => {
 
     const posts = await listPostsOfKind('trade');
 
-    expect(posts.map(post => post.content.trade.week)).toEqual(newTrades.map(trade => trade.week).toReversed());
+    expect(posts.map(post => post.content.trade.week)).toEqual(
+      newTrades.map(trade => trade.week).toReversed(),
+    );
   });
 
   test("a trade's post has the trade's grades", async () => {
@@ -76,7 +84,10 @@ describe('after four more weeks', async () => {
     await feed.createComment(content.trade.id, 'Robbery');
     await feed.sendReaction(content.trade.id, '😮');
 
-    expect((await listPostsOfKind('trade'))[0]).toMatchObject({ commentCount: 1, reactions: [{ emoji: '😮' }] });
+    expect((await listPostsOfKind('trade'))[0]).toMatchObject({
+      commentCount: 1,
+      reactions: [{ emoji: '😮' }],
+    });
   });
 
   test('a new trade notifies members in the trades category', async () => {
@@ -84,7 +95,9 @@ describe('after four more weeks', async () => {
 
     const { body } = await member.get('/notifications');
 
-    expect(body.items).toContainEqual(expect.objectContaining({ category: 'trades', subject: { type: 'trade', id: content.trade.id } }));
+    expect(body.items).toContainEqual(
+      expect.objectContaining({ category: 'trades', subject: { type: 'trade', id: content.trade.id } }),
+    );
   });
 });
 
@@ -95,7 +108,9 @@ test("a stat correction updates the week's post", async () => {
   source.seasons[0].teamWeeks.find(({ week }) => week === 10).points = 250;
   await syncLeague();
 
-  expect(await listPostsOfKind('week')).toMatchObject([{ content: { results: { topScore: { points: 250 } } } }]);
+  expect(await listPostsOfKind('week')).toMatchObject([
+    { content: { results: { topScore: { points: 250 } } } },
+  ]);
 });
 
 test('a sync does not restore a removed auto-post', async () => {
@@ -127,12 +142,20 @@ test('an earlier season that is imported later creates no posts', async () => {
   await user.post(`/leagues/${league.id}/syncs`).expect(202);
   await waitForSync(user, league.id);
 
-  expect(await createFeedClient(user, `/leagues/${league.id}`).listPosts()).toMatchObject([{ content: { kind: 'welcome' } }]);
+  expect(await createFeedClient(user, `/leagues/${league.id}`).listPosts()).toMatchObject([
+    { content: { kind: 'welcome' } },
+  ]);
 });
 
 test('a broken record is posted once for its key', async () => {
   const { league, listPostsOfKind } = await createLeagueAt({ lastFinalWeek: 0 });
-  const record = { title: 'Highest score', detail: 'Week 1', valueText: '187.42', holders: [league.managers[0]], previous: null };
+  const record = {
+    title: 'Highest score',
+    detail: 'Week 1',
+    valueText: '187.42',
+    holders: [league.managers[0]],
+    previous: null,
+  };
 
   await postBrokenRecord(server.context, league.id, 'highest', record);
   await postBrokenRecord(server.context, league.id, 'highest', record);

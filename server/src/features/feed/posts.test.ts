@@ -78,7 +78,10 @@ describe('listing', () => {
 
     const posts = await feed.listPosts();
 
-    expect(posts.map(({ content }) => content.body ?? content.kind)).toEqual([...bodies.toReversed(), 'welcome']);
+    expect(posts.map(({ content }) => content.body ?? content.kind)).toEqual([
+      ...bodies.toReversed(),
+      'welcome',
+    ]);
   });
 
   test.each(['abc', '-1', '1.5', '1e30'])('refuses the cursor %s', async cursor => {
@@ -153,7 +156,9 @@ describe('removing', () => {
 
     await memberFeed.sendRemoval('post', post.id);
 
-    const { rows } = await server.context.pool.query('SELECT body, poll_options FROM posts WHERE id = $1', [post.id]);
+    const { rows } = await server.context.pool.query('SELECT body, poll_options FROM posts WHERE id = $1', [
+      post.id,
+    ]);
     expect(rows).toEqual([{ body: '', poll_options: null }]);
   });
 

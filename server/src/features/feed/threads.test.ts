@@ -86,7 +86,9 @@ describe('comments', () => {
 
     await commissionerFeed.sendRemoval('comment', comment.id).expect(204);
 
-    expect((await memberFeed.getThread(post.id)).comments).toMatchObject([{ body: '', isRemoved: true, reactions: [] }]);
+    expect((await memberFeed.getThread(post.id)).comments).toMatchObject([
+      { body: '', isRemoved: true, reactions: [] },
+    ]);
   });
 
   test('does not count a removed comment', async () => {
@@ -106,7 +108,9 @@ describe('comments', () => {
   test("notifies the post's author", async () => {
     const { post } = await createPostWithComment();
 
-    expect(await listMemberNotifications(post.id)).toMatchObject([{ title: 'Fourth & Long commented on a post', excerpt: 'No.' }]);
+    expect(await listMemberNotifications(post.id)).toMatchObject([
+      { title: 'Fourth & Long commented on a post', excerpt: 'No.' },
+    ]);
   });
 
   test("notifies a trade's managers", async () => {
@@ -140,7 +144,9 @@ describe('reactions', () => {
 
     await memberFeed.sendReaction(trades[0].id, '🗑️');
 
-    expect((await memberFeed.getThread(trades[0].id)).reactions).toEqual([{ userId: member.id, emoji: '🗑️' }]);
+    expect((await memberFeed.getThread(trades[0].id)).reactions).toEqual([
+      { userId: member.id, emoji: '🗑️' },
+    ]);
   });
 
   test('removes a reaction with null', async () => {

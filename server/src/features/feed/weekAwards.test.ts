@@ -2,7 +2,11 @@ import { expect, test } from 'vitest';
 import { calculateWeekAwards } from './weekAwards';
 
 const createTeam = (teamId: string) => ({ teamId });
-const createPlayer = (position: string, points: number, isStarter = false) => ({ positions: [position], points, isStarter });
+const createPlayer = (position: string, points: number, isStarter = false) => ({
+  positions: [position],
+  points,
+  isStarter,
+});
 
 /** Each of `scores` is one matchup of week 5: `{ home: points, away: points }` by team id. */
 function createGames(...scores: Record<string, number>[]) {
@@ -28,7 +32,9 @@ function createGames(...scores: Record<string, number>[]) {
 }
 
 test('finds the top score, the closest game and the blowout', () => {
-  const awards = calculateWeekAwards(createGames({ a: 100.1, b: 100.52 }, { c: 162.4, d: 91.1 }, { e: 90, f: 80 }));
+  const awards = calculateWeekAwards(
+    createGames({ a: 100.1, b: 100.52 }, { c: 162.4, d: 91.1 }, { e: 90, f: 80 }),
+  );
 
   expect(awards).toMatchObject({
     topScore: { team: { teamId: 'c' }, points: 162.4 },
@@ -65,8 +71,16 @@ test('gives no award to a team without an opponent', () => {
 
 test('counts only the bench points that a legal lineup would have added', () => {
   const games = createGames({ a: 50, b: 25 });
-  games.teamWeeks[0].lineup = [createPlayer('QB', 45, true), createPlayer('RB', 5, true), createPlayer('QB', 40)];
-  games.teamWeeks[1].lineup = [createPlayer('QB', 20, true), createPlayer('RB', 5, true), createPlayer('RB', 17.5)];
+  games.teamWeeks[0].lineup = [
+    createPlayer('QB', 45, true),
+    createPlayer('RB', 5, true),
+    createPlayer('QB', 40),
+  ];
+  games.teamWeeks[1].lineup = [
+    createPlayer('QB', 20, true),
+    createPlayer('RB', 5, true),
+    createPlayer('RB', 17.5),
+  ];
 
   expect(calculateWeekAwards(games).benchPoints).toEqual({ team: { teamId: 'b' }, points: 12.5 });
 });

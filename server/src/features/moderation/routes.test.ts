@@ -5,9 +5,17 @@ import { claimTeam, joinLeague } from '../../../../test/support/leagueActions';
 import { setUpTestServer } from '../../../../test/support/setUpTestServer';
 
 const server = await setUpTestServer();
-const { league, leaguePath, commissioner, member, guest: author } = await server.createLeague({ lastFinalWeek: 0 });
+const {
+  league,
+  leaguePath,
+  commissioner,
+  member,
+  guest: author,
+} = await server.createLeague({ lastFinalWeek: 0 });
 await claimTeam(author, league.id);
-const [commissionerFeed, memberFeed, authorFeed] = [commissioner, member, author].map(user => createFeedClient(user, leaguePath));
+const [commissionerFeed, memberFeed, authorFeed] = [commissioner, member, author].map(user =>
+  createFeedClient(user, leaguePath),
+);
 
 async function findReportedContent(contentId: string) {
   const { body } = await commissioner.get(`${leaguePath}/reports`).expect(200);
@@ -49,9 +57,15 @@ describe('reports', () => {
   test('notifies only the commissioner', async () => {
     await createReportedPost();
 
-    const responses = await Promise.all([commissioner, member, author].map(user => user.get('/notifications')));
+    const responses = await Promise.all(
+      [commissioner, member, author].map(user => user.get('/notifications')),
+    );
 
-    expect(responses.map(({ body }) => body.items.some(item => item.subject.type === 'reports'))).toEqual([true, false, false]);
+    expect(responses.map(({ body }) => body.items.some(item => item.subject.type === 'reports'))).toEqual([
+      true,
+      false,
+      false,
+    ]);
   });
 
   test('closes a report when its content is removed', async () => {
