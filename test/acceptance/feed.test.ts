@@ -31,7 +31,7 @@ async function commentOnPoll(app: RenderedApp, text: string) {
 }
 
 async function waitForEmptyQueue({ device }: RenderedApp) {
-  const queueKey = [...device.storedValues.keys()].find(key => key.startsWith('queue:'));
+  const queueKey = [...device.storedValues.keys()].find(key => /^queue:v1:[\w-]+$/.test(key));
   await waitFor(() => expect(device.storedValues.get(queueKey)).toBe('[]'));
 }
 
@@ -90,9 +90,9 @@ test("a vote shows on another member's phone", async () => {
   const { app, commissioner } = await openPollFeed();
   const otherApp = await openFeed(commissioner);
 
-  await app.pressControl('Friday', 'radio');
+  await otherApp.pressControl('Friday', 'radio');
 
-  expect(await otherApp.findByText('1 vote')).toBeOnTheScreen();
+  expect(await app.findAllByText('1 vote')).toHaveLength(1);
 });
 
 test('a reaction that cannot be sent is taken back', async () => {
@@ -158,7 +158,7 @@ test('a reported comment that the commissioner removes shows as Removed', async 
   await commissionerApp.pressControl('Remove comment');
   await commissionerApp.pressControl(/^Remove$/);
 
-  expect(await app.findByText('Removed')).toBeOnTheScreen();
+  expect(await app.findAllByText('Removed')).toHaveLength(1);
 });
 
 test('blocking a member hides their posts', async () => {

@@ -2,12 +2,10 @@ import type { League } from '@rafters/contracts/leagues';
 import type { ReportedContent } from '@rafters/contracts/moderation';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Flag from 'lucide-react-native/icons/flag';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../components/Button/Button';
 import { REPORT_REASON_LABELS } from '../../components/Moderation/moderationActions';
-import { RemoveContentSheet } from '../../components/Moderation/RemoveContentSheet';
-import { useContentMenu } from '../../components/Moderation/useContentMenu';
 import { AppText } from '../../components/Text/AppText';
 import { Icon } from '../../components/Text/Icon';
 import { InlineIconButton } from '../../components/Thread/InlineIconButton';
@@ -16,65 +14,54 @@ import { useResultToast } from '../../store/useResultToast';
 import { getMemberIdentity } from '../../utils/members';
 import { MemberPostCard } from '../Feed/MemberPostCard';
 
-export function ReportCard({ league, content }: { league: League; content: ReportedContent }): ReactElement {
+interface ReportCardProps {
+  league: League;
+  content: ReportedContent;
+  onRemove: () => void;
+  onOpenMenu: () => void;
+}
+
+export function ReportCard({ league, content, onRemove, onOpenMenu }: ReportCardProps): ReactElement {
   const { id, type, authorId, body, image, createdAt, reports } = content;
   const showResult = useResultToast();
   const [dismissReports, dismissal] = useDismissReportsMutation();
-  const [isRemovalOpen, setIsRemovalOpen] = useState(false);
-  const { openMenu, menu } = useContentMenu(league);
 
   return (
-    <View>
-      <MemberPostCard
-        league={league}
-        authorId={authorId}
-        createdAt={createdAt}
-        body={body}
-        image={image}
-        menuButton={
-          <InlineIconButton icon={Ellipsis} label="More options" onPress={() => openMenu(content)} />
-        }
-      >
-        <View className="gap-2 rounded-control border border-negativeOutline bg-negativeTint px-3 py-2.5">
-          {reports.map(({ reporterId, reason }) => (
-            <View key={reporterId} className="flex-row items-center gap-2.5">
-              <Icon icon={Flag} size={16} color="negative" />
-              <View className="flex-1">
-                <AppText variant="control" color="negative">
-                  {REPORT_REASON_LABELS[reason]}
-                </AppText>
-                <AppText variant="caption" color="foregroundSecondary" numberOfLines={1}>
-                  Reported by {getMemberIdentity(league, reporterId).name}
-                </AppText>
-              </View>
+    <MemberPostCard
+      league={league}
+      authorId={authorId}
+      createdAt={createdAt}
+      body={body}
+      image={image}
+      menuButton={<InlineIconButton icon={Ellipsis} label="More options" onPress={onOpenMenu} />}
+    >
+      <View className="gap-2 rounded-control border border-negativeOutline bg-negativeTint px-3 py-2.5">
+        {reports.map(({ reporterId, reason }) => (
+          <View key={reporterId} className="flex-row items-center gap-2.5">
+            <Icon icon={Flag} size={16} color="negative" />
+            <View className="flex-1">
+              <AppText variant="control" color="negative">
+                {REPORT_REASON_LABELS[reason]}
+              </AppText>
+              <AppText variant="caption" color="foregroundSecondary" numberOfLines={1}>
+                Reported by {getMemberIdentity(league, reporterId).name}
+              </AppText>
             </View>
-          ))}
-        </View>
-        <View className="flex-row flex-wrap justify-end gap-2">
-          <Button
-            size="small"
-            variant="secondary"
-            label={`Keep ${type}`}
-            isLoading={dismissal.isLoading}
-            onPress={() =>
-              showResult(dismissReports({ leagueId: league.id, contentId: id }), 'Report dismissed')
-            }
-          />
-          <Button
-            size="small"
-            variant="destructive"
-            label={`Remove ${type}`}
-            onPress={() => setIsRemovalOpen(true)}
-          />
-        </View>
-      </MemberPostCard>
-      <RemoveContentSheet
-        leagueId={league.id}
-        content={content}
-        isOpen={isRemovalOpen}
-        onClose={() => setIsRemovalOpen(false)}
-      />
-      {menu}
-    </View>
+          </View>
+        ))}
+      </View>
+      <View className="flex-row flex-wrap justify-end gap-2">
+        <Button
+          size="small"
+          variant="secondary"
+          label={`Keep ${type}`}
+          isLoading={dismissal.isLoading}
+          onPress={() =>
+            showResult(dismissReports({ leagueId: league.id, contentId: id }), 'Report dismissed')
+          }
+        />
+        <Button size="small" variant="destructive" label={`Remove ${type}`} onPress={onRemove} />
+      </View>
+    </MemberPostCard>
   );
 }
