@@ -1,4 +1,5 @@
 import { waitFor } from '@testing-library/react-native';
+import { LIGHT_COLORS } from '../../mobile/src/theme/colors';
 import type * as scenarios from './scenarios/onboarding';
 import { setUpBackend } from './support/setUpBackend';
 
@@ -72,4 +73,13 @@ test('signing out erases the token and the cached leagues', async () => {
 
   await waitFor(() => expect([...app.device.storedValues.keys()]).toEqual([]));
   expect(await app.device.services.tokenStorage.readToken()).toBeNull();
+});
+
+test("choosing the light appearance changes a class name's native colour", async () => {
+  const app = await launchApp(await runScenario('createUser'));
+  await app.pressControl('Settings');
+
+  await app.pressControl('Light', 'tab');
+
+  expect(app.getByRole('button', { name: 'Back' })).toHaveStyle({ backgroundColor: LIGHT_COLORS.card, height: 44 });
 });

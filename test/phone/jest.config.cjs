@@ -28,6 +28,7 @@ module.exports = {
     '\\.(m?js|tsx?)$': ['babel-jest', { configFile: path.join(rootDir, 'mobile/babel.config.js') }],
   },
   transformIgnorePatterns: [`node_modules/(?!${UNCOMPILED_PACKAGES.join('|')})`],
+  globalSetup: '<rootDir>/test/phone/buildNativeCss.cjs',
   setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/phone/setUpJest.ts'],
   testTimeout: 180_000,

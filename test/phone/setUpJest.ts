@@ -1,5 +1,6 @@
 import { configure } from '@testing-library/react-native';
 import fc from 'fast-check';
+import { registerCSS, setupAllComponents } from 'react-native-css-interop/test';
 
 jest.mock(
   'react-native-safe-area-context',
@@ -10,3 +11,7 @@ jest.mock(
 Error.stackTraceLimit = 10;
 configure({ asyncUtilTimeout: 30_000 });
 fc.configureGlobal({ seed: 20270108 });
+
+// NativeWind is off under Jest by default. With it on, class names become the styles that a phone gets.
+setupAllComponents();
+beforeEach(() => registerCSS(process.env.NATIVE_CSS!, { inlineRem: 16 }));
