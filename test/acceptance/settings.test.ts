@@ -79,7 +79,7 @@ test('a removed member loses the league on their open phone', async () => {
   await app.pressControl('Remove from league');
   await app.pressControl('Remove this member');
 
-  expect(await memberApp.findByText('Link your first league')).toBeOnTheScreen();
+  expect(await memberApp.findByText('Link your first league')).toBeVisible();
 });
 
 test('exporting shares the league as a JSON file', async () => {

@@ -7,7 +7,7 @@ import { startTestServer } from '../support/testServer';
 /** Starts a test server on today's date for arranging data. `startProcess` replaces it with a real process on the same port. */
 export async function startFaultEnvironment() {
   const server = await startTestServer({ startTime: new Date() });
-  const pool = createPool(server.environment.DATABASE_URL, pino({ level: 'silent' }), 2);
+  const pool = createPool(server.environment.DATABASE_URL, pino({ level: 'silent' }), { max: 2 });
   onTestFinished(async () => {
     await pool.end();
     await server.stop();

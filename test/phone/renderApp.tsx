@@ -5,7 +5,7 @@ import type { TestDevice } from './testDevice';
 
 export type RenderedApp = Awaited<ReturnType<typeof renderApp>>;
 
-/** Renders the whole app on `device`. The result has Testing Library's queries; several apps can run at once. */
+/** Renders the whole app on `device`. The result has Testing Library's queries; of several apps, only the newest takes input. */
 export async function renderApp(device: TestDevice, apiUrl: string) {
   const screen = await render(<App services={device.services} apiUrl={apiUrl} />);
 

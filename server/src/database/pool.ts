@@ -16,12 +16,10 @@ function createTypeParsers(): pg.CustomTypesConfig {
   return types;
 }
 
-export function createPool(databaseUrl: string, logger: Logger, size: number): pg.Pool {
+export function createPool(databaseUrl: string, logger: Logger, options: pg.PoolConfig): pg.Pool {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
-    max: size,
-    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-    types: createTypeParsers(),
+    types: createTypeParsers(), ...options
   });
   // A lost connection emits `error`, which ends the process unless it has a listener. The pool replaces the connection.
   const logLostConnection = (error: Error): void =>
@@ -33,7 +31,7 @@ export function createPool(databaseUrl: string, logger: Logger, size: number): p
 
 /** Opens the main pool and checks that the database responds. The error is one line, without the password. */
 export async function connectToDatabase(databaseUrl: string, logger: Logger): Promise<pg.Pool> {
-  const pool = createPool(databaseUrl, logger, POOL_SIZE);
+  const pool = createPool(databaseUrl, logger, { max: POOL_SIZE, connectionTimeoutMillis: CONNECTION_TIMEOUT_MS });
   try {
     await pool.query('SELECT 1');
     return pool;

@@ -1,9 +1,13 @@
 import { fork, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import type { Session } from '@rafters/contracts/auth';
+import { waitFor } from '@testing-library/react-native';
+import { noop } from 'es-toolkit';
 import { renderApp, type RenderedApp } from '../../phone/renderApp';
 import { createTestDevice } from '../../phone/testDevice';
 import type { TestServer } from '../../support/testServer';
+
+const SCENARIO_TIMEOUT_MS = 180_000;
 
 type Scenario = (server: TestServer, ...parameters: never[]) => unknown;
 type ScenarioParameters<Run> = Run extends (server: TestServer, ...parameters: infer Rest) => unknown
@@ -38,14 +42,17 @@ export function setUpBackend<Scenarios extends Record<string, Scenario>>(scenari
 
   return {
     /** Calls a scenario function in the server's process. Its parameters and result travel as JSON. */
-    runScenario<Name extends keyof Scenarios>(
+    async runScenario<Name extends keyof Scenarios>(
       functionName: Name,
       ...parameters: ScenarioParameters<Scenarios[Name]>
     ) {
-      return new Promise<Awaited<ReturnType<Scenarios[Name]>>>((resolve, reject) => {
+      const call = new Promise<Awaited<ReturnType<Scenarios[Name]>>>((resolve, reject) => {
         child.send({ callId: pendingCalls.length, functionName, parameters });
         pendingCalls.push({ resolve, reject });
       });
+ // Inside `waitFor`, React accepts the updates that the scenario's socket events cause.
+ await waitFor(() => call.catch(noop), { timeout: SCENARIO_TIMEOUT_MS });
+ return call;
     },
     /** Opens the app on a new phone, signed in if `session` is given. */
     launchApp: (session?: Session, device = createTestDevice(session)) => renderApp(device, url),
