@@ -81,5 +81,8 @@ test("choosing the light appearance changes a class name's native colour", async
 
   await app.pressControl('Light', 'tab');
 
-  expect(app.getByRole('button', { name: 'Back' })).toHaveStyle({ backgroundColor: LIGHT_COLORS.card, height: 44 });
+  expect(app.getByRole('button', { name: 'Back' })).toHaveStyle({
+    backgroundColor: LIGHT_COLORS.card,
+    height: 44,
+  });
 });

@@ -23,7 +23,14 @@ async function createRemovedMember() {
   return user;
 }
 
-const clients = { anonymous: server.anonymous, stranger: await server.createUser(), removedMember: await createRemovedMember(), guest, member, commissioner };
+const clients = {
+  anonymous: server.anonymous,
+  stranger: await server.createUser(),
+  removedMember: await createRemovedMember(),
+  guest,
+  member,
+  commissioner,
+};
 await waitForValuation(server.context.pool);
 const snapshot = await takeDatabaseSnapshot(server.context.pool);
 afterEach(() => server.context.pool.query('DELETE FROM rate_limits'));
@@ -51,30 +58,45 @@ test('the table lists every route and socket event', () => {
   expect(ACCESS_RULES.map(([endpoint]) => endpoint).sort()).toEqual([...routes, ...events].sort());
 });
 
-test.each(ACCESS_RULES)('%s refuses exactly the roles below %s', async (endpoint, requiredRole, createInput) => {
-  const refusals = {};
-  for (const [roleName, client] of Object.entries(clients)) {
-    const response = await callEndpoint(client, endpoint, values, createInput?.(values));
-    if (isAccessRefusal(response) || response.status === 500) refusals[roleName] = response.status;
-    else if (!endpoint.startsWith('GET')) await snapshot.restoreTables();
-  }
+test.each(ACCESS_RULES)(
+  '%s refuses exactly the roles below %s',
+  async (endpoint, requiredRole, createInput) => {
+    const refusals = {};
+    for (const [roleName, client] of Object.entries(clients)) {
+      const response = await callEndpoint(client, endpoint, values, createInput?.(values));
+      if (isAccessRefusal(response) || response.status === 500) refusals[roleName] = response.status;
+      else if (!endpoint.startsWith('GET')) await snapshot.restoreTables();
+    }
 
-  expect(refusals).toEqual(REFUSALS_BY_REQUIRED_ROLE[requiredRole]);
-});
-
-/** Players belong to no league. */
-const CHILD_IDS = Object.values(omit(values, ['leagueId', 'playerId'])).filter(value => idSchema.safeParse(value).success);
-const containsChildId = content => CHILD_IDS.some(id => JSON.stringify(content).includes(id));
-const RULES_WITH_CHILD_IDS = ACCESS_RULES.filter(
-  ([endpoint, requiredRole, createInput]) => !['anonymous', 'user'].includes(requiredRole) && containsChildId([fillPath(endpoint, values), createInput?.(values)]),
+    expect(refusals).toEqual(REFUSALS_BY_REQUIRED_ROLE[requiredRole]);
+  },
 );
 
-test.each(RULES_WITH_CHILD_IDS)("%s neither reveals nor changes anything for another league's ids", async (endpoint, _requiredRole, createInput) => {
-  const mixedValues = { ...values, leagueId: otherLeague.league.id };
-  await snapshot.restoreTables();
+/** Players belong to no league. */
+const CHILD_IDS = Object.values(omit(values, ['leagueId', 'playerId'])).filter(
+  value => idSchema.safeParse(value).success,
+);
+const containsChildId = content => CHILD_IDS.some(id => JSON.stringify(content).includes(id));
+const RULES_WITH_CHILD_IDS = ACCESS_RULES.filter(
+  ([endpoint, requiredRole, createInput]) =>
+    !['anonymous', 'user'].includes(requiredRole) &&
+    containsChildId([fillPath(endpoint, values), createInput?.(values)]),
+);
 
-  const { body } = await callEndpoint(otherLeague.commissioner, endpoint, mixedValues, createInput?.(mixedValues));
+test.each(RULES_WITH_CHILD_IDS)(
+  "%s neither reveals nor changes anything for another league's ids",
+  async (endpoint, _requiredRole, createInput) => {
+    const mixedValues = { ...values, leagueId: otherLeague.league.id };
+    await snapshot.restoreTables();
 
-  expect(containsChildId(body)).toBe(false);
-  expect(await snapshot.listChangedTables()).toEqual([]);
-});
+    const { body } = await callEndpoint(
+      otherLeague.commissioner,
+      endpoint,
+      mixedValues,
+      createInput?.(mixedValues),
+    );
+
+    expect(containsChildId(body)).toBe(false);
+    expect(await snapshot.listChangedTables()).toEqual([]);
+  },
+);

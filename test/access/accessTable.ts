@@ -6,7 +6,11 @@ export type RequiredRole = 'anonymous' | 'user' | 'guest' | 'member' | 'commissi
 export type Values = PopulatedLeague['values'];
 
 /** A route or socket event, the lowest role that may call it, and a valid body, query or payload. */
-export type AccessRule = [endpoint: string, requiredRole: RequiredRole, createInput?: (values: Values) => object];
+export type AccessRule = [
+  endpoint: string,
+  requiredRole: RequiredRole,
+  createInput?: (values: Values) => object,
+];
 
 const LEAGUE = '/leagues/:leagueId';
 
@@ -14,11 +18,21 @@ const createYearQuery = ({ year }: Values) => ({ year });
 const createBoardQuery = () => ({ year: 2026, week: 11 });
 const createTransactionQuery = ({ year, managerId }: Values) => ({ year, managerId, cursor: undefined });
 const createMoment = ({ year }: Values) => ({ title: 'Title', body: 'Story', year, week: 1, imageUrl: null });
-const createLink = ({ externalLeagueId }: Values) => ({ platform: 'sleeper', externalLeagueId, seasonCount: 1, signInId: undefined });
+const createLink = ({ externalLeagueId }: Values) => ({
+  platform: 'sleeper',
+  externalLeagueId,
+  seasonCount: 1,
+  signInId: undefined,
+});
 
 function createManualSeason({ managerId, recordKey }: Values) {
   const holder = { managerId, name: 'Winner' };
-  return { year: 2001, champion: holder, runnerUp: { managerId: null, name: 'Second' }, records: [{ recordKey, holder: { ...holder }, value: 200 }] };
+  return {
+    year: 2001,
+    champion: holder,
+    runnerUp: { managerId: null, name: 'Second' },
+    records: [{ recordKey, holder: { ...holder }, value: 200 }],
+  };
 }
 
 // prettier-ignore

@@ -18,6 +18,8 @@ export async function callEndpoint(client: ApiClient, endpoint: string, values: 
   const [method, name] = endpoint.split(' ');
   if (method === 'SOCKET') return emitEvent(client, name, input);
   const path = fillPath(name, values);
-  const { status, body } = await (method === 'GET' ? client.get(path).query(input ?? {}) : client[method.toLowerCase()](path, input));
+  const { status, body } = await (method === 'GET'
+    ? client.get(path).query(input ?? {})
+    : client[method.toLowerCase()](path, input));
   return { status, body };
 }

@@ -9,7 +9,16 @@ import { ACCESS_RULES } from './accessTable';
 import { callEndpoint } from './callEndpoint';
 
 /** Values that pass a loose check and then fail in PostgreSQL or in a lookup. Every field gets each of them. */
-const EDGE_VALUES = ['a\0b', 2 ** 31, 1e30, -1, 1.5, 'constructor', null, '00000000-0000-0000-0000-000000000000'];
+const EDGE_VALUES = [
+  'a\0b',
+  2 ** 31,
+  1e30,
+  -1,
+  1.5,
+  'constructor',
+  null,
+  '00000000-0000-0000-0000-000000000000',
+];
 const RANDOM_VALUE_COUNT = 4;
 
 const server = await setUpTestServer();
@@ -30,7 +39,11 @@ test.each(ACCESS_RULES)('%s answers no input with a 500', async (endpoint, _requ
       expect(status, fieldPath).not.toBe(500);
     });
     const examples = fieldPath === 'input.unknownField' ? [] : EDGE_VALUES.map(value => [value]);
-    await fc.assert(property, { examples, numRuns: examples.length + RANDOM_VALUE_COUNT, endOnFailure: true });
+    await fc.assert(property, {
+      examples,
+      numRuns: examples.length + RANDOM_VALUE_COUNT,
+      endOnFailure: true,
+    });
     if (!endpoint.startsWith('GET')) await snapshot.restoreTables();
   }
 });

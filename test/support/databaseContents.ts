@@ -1,7 +1,9 @@
 import type { Pool } from 'pg';
 
 /** Returns each table of the schema with its writable columns. */
-export async function listTables(pool: Pool): Promise<{ name: string; columns: { name: string; type: string }[] }[]> {
+export async function listTables(
+  pool: Pool,
+): Promise<{ name: string; columns: { name: string; type: string }[] }[]> {
   const { rows } = await pool.query(`
     SELECT table_name AS name, json_agg(json_build_object('name', column_name, 'type', udt_name)) AS columns
     FROM information_schema.columns JOIN information_schema.tables USING (table_schema, table_name)
@@ -21,18 +23,28 @@ export async function listOwnedTables(pool: Pool) {
 }
 
 export async function listTablesContaining(pool: Pool, text: string): Promise<string[]> {
-  const searches = (await listTables(pool)).map(({ name }) => `SELECT '${name}' AS name FROM ${name} AS stored WHERE strpos(stored::text, $1) > 0`);
+  const searches = (await listTables(pool)).map(
+    ({ name }) => `SELECT '${name}' AS name FROM ${name} AS stored WHERE strpos(stored::text, $1) > 0`,
+  );
   return (await pool.query(searches.join(' UNION '), [text])).rows.map(row => row.name);
 }
 
 /** Copies the owned tables into the schema `snapshot`. */
 export async function takeDatabaseSnapshot(pool: Pool) {
   const tables = await listOwnedTables(pool);
-  await pool.query(['CREATE SCHEMA snapshot', ...tables.map(({ name }) => `CREATE TABLE snapshot.${name} AS TABLE ${name}`)].join(';'));
+  await pool.query(
+    [
+      'CREATE SCHEMA snapshot',
+      ...tables.map(({ name }) => `CREATE TABLE snapshot.${name} AS TABLE ${name}`),
+    ].join(';'),
+  );
 
   async function listChangedTables(): Promise<string[]> {
     const selectChecksum = (table: string) => `(SELECT sum(hashtext(stored::text)) FROM ${table} AS stored)`;
-    const comparisons = tables.map(({ name }) => `SELECT '${name}' AS name WHERE ${selectChecksum(name)} IS DISTINCT FROM ${selectChecksum(`snapshot.${name}`)}`);
+    const comparisons = tables.map(
+      ({ name }) =>
+        `SELECT '${name}' AS name WHERE ${selectChecksum(name)} IS DISTINCT FROM ${selectChecksum(`snapshot.${name}`)}`,
+    );
     return (await pool.query(comparisons.join(' UNION ALL '))).rows.map(row => row.name);
   }
 
@@ -45,7 +57,9 @@ export async function takeDatabaseSnapshot(pool: Pool) {
         const columnList = columns.map(column => column.name).join();
         return `DELETE FROM ${name}; INSERT INTO ${name} (${columnList}) OVERRIDING SYSTEM VALUE SELECT ${columnList} FROM snapshot.${name}`;
       });
-    await pool.query(['BEGIN', 'SET LOCAL session_replication_role = replica', ...statements, 'COMMIT'].join(';'));
+    await pool.query(
+      ['BEGIN', 'SET LOCAL session_replication_role = replica', ...statements, 'COMMIT'].join(';'),
+    );
   }
 
   return { tables, listChangedTables, restoreTables };

@@ -16,16 +16,37 @@ export type PopulatedLeague = Awaited<ReturnType<typeof createPopulatedLeague>>;
 
 async function addConversations({ league, leaguePath, commissioner, member }: TestLeague) {
   const content = { clientId: 'first', body: MEMBER_TEXT };
-  const { body: post } = await member.post(`${leaguePath}/posts`, { ...content, poll: { options: ['Yes', 'No'] }, imageUrl: await uploadImage(member, leaguePath) }).expect(201);
-  const { body: comment } = await member.post(`${leaguePath}/threads/${post.id}/comments`, content).expect(201);
+  const { body: post } = await member
+    .post(`${leaguePath}/posts`, {
+      ...content,
+      poll: { options: ['Yes', 'No'] },
+      imageUrl: await uploadImage(member, leaguePath),
+    })
+    .expect(201);
+  const { body: comment } = await member
+    .post(`${leaguePath}/threads/${post.id}/comments`, content)
+    .expect(201);
   await member.put(`${leaguePath}/posts/${post.id}/vote`, { optionIndex: 0 });
   await member.put(`${leaguePath}/reactions/${post.id}`, { emoji: '🔥' });
-  await commissioner.post(`${leaguePath}/reports`, { contentType: 'post', contentId: post.id, reason: 'spam' });
+  await commissioner.post(`${leaguePath}/reports`, {
+    contentType: 'post',
+    contentId: post.id,
+    reason: 'spam',
+  });
 
   const chat = await connectToChat(member, league.id);
   const message = await chat.sendMessage(MEMBER_TEXT, { imageUrl: await uploadImage(member, leaguePath) });
   chat.socket.close();
-  return { postId: post.id, threadId: post.id, targetId: post.id, contentId: post.id, commentId: comment.id, messageId: message.id, imageUrl: message.image.url, imageId: findImageId(message.image.url) };
+  return {
+    postId: post.id,
+    threadId: post.id,
+    targetId: post.id,
+    contentId: post.id,
+    commentId: comment.id,
+    messageId: message.id,
+    imageUrl: message.image.url,
+    imageId: findImageId(message.image.url),
+  };
 }
 
 async function addContests(server: TestServer, league: TestLeague) {
@@ -36,8 +57,12 @@ async function addContests(server: TestServer, league: TestLeague) {
   const survivor = await startContest(league, { type: 'survivor' });
   await survivor.submitPick(league.member, { week: CURRENT_WEEK, choice: game.homeTeam }).expect(204);
 
-  const predictions = await startContest(league, { type: 'season', customQuestions: [{ prompt: 'A tie?', options: ['Yes', 'No'] }] });
-  const questionId = (await league.member.get(predictions.path)).body.questions.at(-1).id;
+  const predictions = await startContest(league, {
+    type: 'season',
+    customQuestions: [{ prompt: 'A tie?', options: ['Yes', 'No'] }],
+  });
+  const { questions } = (await league.member.get(predictions.path)).body;
+  const questionId = questions.find(question => question.kind === 'custom').id;
   await predictions.submitPick(league.member, { questionId, choice: 'Yes' }).expect(204);
   return { contestId: predictions.id, questionId };
 }
@@ -49,7 +74,9 @@ export async function createPopulatedLeague(server: TestServer, options?: Partia
   await waitForValuation(server.context.pool);
   const getBody = async (path: string) => (await member.get(leaguePath + path).expect(200)).body;
   const { year } = source.seasons[0];
-  const { body: moment } = await commissioner.post(`${leaguePath}/vault/moments`, { title: 'The kick', body: 'Wide right.', year }).expect(201);
+  const { body: moment } = await commissioner
+    .post(`${leaguePath}/vault/moments`, { title: 'The kick', body: 'Wide right.', year })
+    .expect(201);
   const matchupId = (await getBody('/matchups?week=1')).matchups[0].id;
 
   const values = {

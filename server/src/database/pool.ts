@@ -19,7 +19,8 @@ function createTypeParsers(): pg.CustomTypesConfig {
 export function createPool(databaseUrl: string, logger: Logger, options: pg.PoolConfig): pg.Pool {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
-    types: createTypeParsers(), ...options
+    types: createTypeParsers(),
+    ...options,
   });
   // A lost connection emits `error`, which ends the process unless it has a listener. The pool replaces the connection.
   const logLostConnection = (error: Error): void =>
@@ -31,7 +32,10 @@ export function createPool(databaseUrl: string, logger: Logger, options: pg.Pool
 
 /** Opens the main pool and checks that the database responds. The error is one line, without the password. */
 export async function connectToDatabase(databaseUrl: string, logger: Logger): Promise<pg.Pool> {
-  const pool = createPool(databaseUrl, logger, { max: POOL_SIZE, connectionTimeoutMillis: CONNECTION_TIMEOUT_MS });
+  const pool = createPool(databaseUrl, logger, {
+    max: POOL_SIZE,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+  });
   try {
     await pool.query('SELECT 1');
     return pool;

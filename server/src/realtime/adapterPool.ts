@@ -11,7 +11,10 @@ const MAX_RELISTEN_DELAY_MS = 3000;
 
 /** Creates the socket adapter's pool. It calls `onGapEnded` once the adapter listens again after losing its connection. */
 export function createAdapterPool(databaseUrl: string, logger: Logger, onGapEnded: () => void): Pool {
-  const pool = createPool(databaseUrl, logger, { max: POOL_SIZE, connectionTimeoutMillis: PUBLISH_TIMEOUT_MS });
+  const pool = createPool(databaseUrl, logger, {
+    max: POOL_SIZE,
+    connectionTimeoutMillis: PUBLISH_TIMEOUT_MS,
+  });
   const acquiredClients = new Set<PoolClient>();
   pool.on('acquire', client => acquiredClients.add(client));
   pool.on('release', (_error, client) => acquiredClients.delete(client));

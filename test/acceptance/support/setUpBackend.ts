@@ -50,9 +50,9 @@ export function setUpBackend<Scenarios extends Record<string, Scenario>>(scenari
         child.send({ callId: pendingCalls.length, functionName, parameters });
         pendingCalls.push({ resolve, reject });
       });
- // Inside `waitFor`, React accepts the updates that the scenario's socket events cause.
- await waitFor(() => call.catch(noop), { timeout: SCENARIO_TIMEOUT_MS });
- return call;
+      // Inside `waitFor`, React accepts the updates that the scenario's socket events cause.
+      await waitFor(() => call.catch(noop), { timeout: SCENARIO_TIMEOUT_MS });
+      return call;
     },
     /** Opens the app on a new phone, signed in if `session` is given. */
     launchApp: (session?: Session, device = createTestDevice(session)) => renderApp(device, url),

@@ -11,7 +11,10 @@ const server = await setUpTestServer();
 const { pool } = server.context;
 
 async function uploadAvatar(user) {
-  const { body } = await user.put('/me/avatar').attach('image', await createBlankImage().png().toBuffer(), 'avatar').expect(200);
+  const { body } = await user
+    .put('/me/avatar')
+    .attach('image', await createBlankImage().png().toBuffer(), 'avatar')
+    .expect(200);
   return body.avatarUrl;
 }
 
@@ -39,8 +42,17 @@ test("after deletion no table holds the user's id, e-mail, name or text", async 
   await member.patch('/me', { displayName: 'Departing Member' });
   await uploadAvatar(member);
   await server.anonymous.post('/auth/code', { email: member.email });
-  const listHoldingTables = async () => (await Promise.all([member.id, member.email, 'Departing Member', MEMBER_TEXT].map(text => listTablesContaining(pool, text)))).flat();
-  expect(await listHoldingTables()).toEqual(expect.arrayContaining(['posts', 'comments', 'weekly_picks', 'messages', 'images', 'notifications']));
+  const listHoldingTables = async () =>
+    (
+      await Promise.all(
+        [member.id, member.email, 'Departing Member', MEMBER_TEXT].map(text =>
+          listTablesContaining(pool, text),
+        ),
+      )
+    ).flat();
+  expect(await listHoldingTables()).toEqual(
+    expect.arrayContaining(['posts', 'comments', 'weekly_picks', 'messages', 'images', 'notifications']),
+  );
 
   await member.delete('/me');
 
