@@ -48,6 +48,8 @@ export interface BoardResponse<Board> {
   serverTime: string;
   /** The seasons that have such a board, newest first. */
   years: number[];
+  /** True if all of `years` are over. */
+  isOffseason: boolean;
   /** Null if the league has no such contest. */
   board: Board | null;
 }

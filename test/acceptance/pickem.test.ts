@@ -47,7 +47,7 @@ test('check 11: a settled game updates the leaderboard on two devices within 5 s
   await act(() => runScenario('finishFirstGame'));
 
   for (const app of apps)
-    expect(await app.findByLabelText('1st, Fourth & Long, 1 point', {}, { timeout: 5000 })).toBeOnTheScreen();
+    expect(await app.findByLabelText('1st, Fourth & Long, 1 point', {}, { timeout: 5000 })).toBeVisible();
 });
 
 test("the countdown follows the server's clock, which is weeks away from the phone's", async () => {
@@ -82,7 +82,7 @@ test('a contest that the commissioner starts in one tap appears for a waiting me
 
   await commissionerApp.pressControl('Start weekly picks');
 
-  expect(await memberApp.findByText('0 of 2 picked')).toBeOnTheScreen();
+  expect(await memberApp.findByText('0 of 2 picked')).toBeVisible();
 });
 
 test("the editor adds a custom question to next season's predictions", async () => {
@@ -99,6 +99,31 @@ test("the editor adds a custom question to next season's predictions", async () 
   await app.findByText('2027 season');
   await app.pressControl('Back');
   expect(await app.findByText('Who trades first?')).toBeOnTheScreen();
+});
+
+test('the editor explains why two equal questions cannot be saved', async () => {
+  const { commissioner } = await runScenario('startPreseasonPredictions', {
+    customQuestions: [{ prompt: 'Who?' }],
+  });
+  const app = await openPickem(commissioner, 'Season');
+  await app.pressControl('Manage contests');
+  await app.pressControl('Season predictions');
+
+  await app.pressControl('Add a question');
+  await app.enterText('Question 2', 'who?');
+  await app.pressControl('Save');
+
+  expect(await app.findByText('Two questions are the same.')).toBeOnTheScreen();
+});
+
+test("the commissioner starts next season's contest from last season's", async () => {
+  const { commissioner } = await runScenario('startWeeklyContest');
+  await runScenario('skipToOffseason');
+  const app = await openPickem(commissioner);
+
+  await app.pressControl('Start the next');
+
+  expect(await app.findByText('The 2027 contest is ready')).toBeOnTheScreen();
 });
 
 test('settling a custom question awards its points', async () => {

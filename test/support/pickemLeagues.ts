@@ -1,5 +1,6 @@
 import { range } from 'es-toolkit';
 import type { Pool } from 'pg';
+import { queryColumn } from '../../server/src/database/query';
 import { recountNflWeeks } from '../../server/src/features/pickem/scoreQueries';
 import { CURRENT_WEEK } from '../fakes/generator/nflCalendar';
 
@@ -33,7 +34,8 @@ export async function insertPickemLeagues(pool: Pool, leagueCount: number, year:
     FROM weekly_games JOIN new_members USING (league_id)
     WHERE week <= ${CURRENT_WEEK} ORDER BY week, contest_id, user_id`);
   await pool.query('VACUUM ANALYZE');
-  await recountNflWeeks(pool, year, range(1, CURRENT_WEEK));
+  const contestIds = await queryColumn<string>(pool, 'SELECT id FROM contests');
+  await recountNflWeeks(pool, contestIds, range(1, CURRENT_WEEK));
   await pool.query('VACUUM ANALYZE pick_scores');
 
   const { rows } = await pool.query(

@@ -41,6 +41,10 @@ export function kickOffFirstGame(server: TestServer) {
   server.clock.setTime(listWeekGames(server, 11)[0].kickoffAt);
 }
 
+export function skipToOffseason(server: TestServer) {
+  server.clock.setTime('2027-03-01');
+}
+
 export function finishFirstGame(server: TestServer) {
   return finishGames(server, listWeekGames(server, 11).slice(0, 1), HOME_WIN);
 }

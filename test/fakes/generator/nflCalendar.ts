@@ -10,6 +10,8 @@ const BYE_WEEKS = range(5, 13);
 /** Hours after the Thursday kickoff: Thursday, Monday night, Sunday night, three late games. The rest are early on Sunday. */
 const KICKOFF_OFFSET_HOURS = [0, 96, 72, 68, 68, 68];
 const EARLY_SUNDAY_OFFSET_HOURS = 64.75;
+/** From Tuesday morning to the Thursday kickoff. */
+const WEEK_BREAK_HOURS = 60;
 
 /** The week about to be played. Earlier weeks of the current season are final. */
 export const CURRENT_WEEK = 11;
@@ -46,7 +48,12 @@ export function createNflCalendar(now: Date) {
   const getByeWeek = (year: number, nflTeam: string) =>
     BYE_WEEKS[(Object.keys(NFL_TEAMS).indexOf(nflTeam) + year) % BYE_WEEKS.length];
 
+  // From Thursday to Tuesday the week before `CURRENT_WEEK` would not be over yet, so played games move a week back.
+  const playedGameShiftMs = currentKickoffMs - now.getTime() > WEEK_BREAK_HOURS * HOUR_MS ? WEEK_MS : 0;
+
   function listWeekGames(year: number, week: number): NflGame[] {
+    const firstKickoffMs = getFirstKickoff(year, week).getTime();
+    const shiftMs = firstKickoffMs < currentKickoffMs ? playedGameShiftMs : 0;
     const teams = createRandom('schedule', year, week).shuffleItems(
       Object.keys(NFL_TEAMS).filter(team => getByeWeek(year, team) !== week),
     );
@@ -57,8 +64,7 @@ export function createNflCalendar(now: Date) {
       homeTeam,
       awayTeam,
       kickoffAt: new Date(
-        getFirstKickoff(year, week).getTime() +
-          (KICKOFF_OFFSET_HOURS[index] ?? EARLY_SUNDAY_OFFSET_HOURS) * HOUR_MS,
+        firstKickoffMs - shiftMs + (KICKOFF_OFFSET_HOURS[index] ?? EARLY_SUNDAY_OFFSET_HOURS) * HOUR_MS,
       ),
     }));
   }

@@ -10,7 +10,7 @@ import { useRefreshControl } from '../../components/Layout/useRefreshControl';
 import { ExplanationLink, type Explanation } from '../../components/Sheet/ExplanationLink';
 import { SkeletonBlock, SkeletonCards } from '../../components/Skeleton/Skeleton';
 import type { BoardData } from '../../store/api/pickemApi';
-import { NoContest } from './NoContest';
+import { NoContest, OffseasonBanner } from './ContestPrompts';
 
 const SKELETON = (
   <>
@@ -66,8 +66,9 @@ export function BoardFrame<Board extends { year: number }>({
         </FilterRow>
       )}
       <QueryView query={query} skeleton={SKELETON}>
-        {({ board, clockOffsetMs }) => (
+        {({ board, isOffseason, clockOffsetMs }) => (
           <ScrollContent refreshControl={refreshControl}>
+            {board && isOffseason && <OffseasonBanner league={league} type={contestType} />}
             {board ? (
               children({ league, board, clockOffsetMs })
             ) : (

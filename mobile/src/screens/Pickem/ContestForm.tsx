@@ -6,13 +6,17 @@ import {
   type ContestRequest,
 } from '@rafters/contracts/contests';
 import { useNavigation } from '@react-navigation/native';
+import Trash from 'lucide-react-native/icons/trash';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { Button } from '../../components/Button/Button';
-import { ErrorBanner } from '../../components/Feedback/Banner';
+import { Banner, ErrorBanner } from '../../components/Feedback/Banner';
+import { ListCard } from '../../components/Layout/Card';
 import { ScreenFooter } from '../../components/Layout/Screen';
 import { ScrollContent } from '../../components/Layout/ScrollContent';
+import { SettingsRow } from '../../components/Layout/SettingsRow';
 import { ConfirmSheet } from '../../components/Sheet/ConfirmSheet';
+import { DiscardChangesSheet } from '../../components/Sheet/DiscardChangesSheet';
 import { SectionLabel } from '../../components/Text/SectionLabel';
 import { useDeleteContestMutation, useSaveContestMutation } from '../../store/api/pickemApi';
 import { SOURCE_TEXTS } from './contestTexts';
@@ -56,11 +60,16 @@ export function ContestForm({
   const [saveContest, save] = useSaveContestMutation();
   const [deleteContest, deletion] = useDeleteContestMutation();
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
-  const { control, watch, handleSubmit, formState } = useForm<ContestInput, unknown, ContestRequest>({
+  const { control, watch, handleSubmit, getFieldState, formState } = useForm<
+    ContestInput,
+    unknown,
+    ContestRequest
+  >({
     resolver: zodResolver(contestRequestSchema),
     defaultValues,
   });
   const type = watch('type');
+  const questionsError = type === 'season' && getFieldState('customQuestions', formState).error;
   const isFinished = save.isSuccess || deletion.isSuccess;
 
   // Leaving waits for the render in which `DiscardChangesSheet` stops guarding the screen.
@@ -75,10 +84,23 @@ export function ContestForm({
         {type === 'weekly' && <SourceField control={control} />}
         {type === 'season' && <QuestionFields control={control} />}
         {contestId ? (
-          <Button variant="plain" label="Delete contest" onPress={() => setIsConfirmingDeletion(true)} />
+          <ListCard>
+            <SettingsRow
+              icon={Trash}
+              label="Delete contest"
+              isDestructive
+              onPress={() => setIsConfirmingDeletion(true)}
+            />
+          </ListCard>
         ) : null}
       </ScrollContent>
       <ScreenFooter>
+        {questionsError && (
+          <Banner
+            tone="negative"
+            message={(questionsError.root ?? questionsError).message ?? 'Check the questions above.'}
+          />
+        )}
         <ErrorBanner error={save.error} />
         <Button
           label={contestId ? 'Save' : 'Start contest'}
@@ -87,6 +109,7 @@ export function ContestForm({
           onPress={handleSubmit(contest => saveContest({ leagueId, contestId, contest }))}
         />
       </ScreenFooter>
+      <DiscardChangesSheet hasChanges={formState.isDirty && !isFinished} />
       {contestId ? (
         <ConfirmSheet
           title="Delete this contest?"

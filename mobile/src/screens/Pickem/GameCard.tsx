@@ -6,17 +6,17 @@ import { View } from 'react-native';
 import { Card } from '../../components/Layout/Card';
 import { CardHeading } from './CardHeading';
 import { GameSideButton, getSideName } from './GameSideButton';
-import { formatKickoff } from './lockTime';
+import { formatKickoffDate } from './lockTime';
 import { PicksSheet } from './PicksSheet';
 import { describePick } from './pickStatus';
 import type { PickQueue } from './usePickQueue';
 
 const RESULT_LABELS = { home: 'Final', away: 'Final', tie: 'Final · Tie', cancelled: 'Cancelled' };
 
-function describeGame({ result, isLocked, locksAt, home }: WeeklyGame): string {
+function describeGame({ result, isLocked, locksAt }: WeeklyGame): string {
   if (result) return RESULT_LABELS[result];
   if (isLocked) return 'In progress';
-  return home.team && locksAt ? `Locks ${formatKickoff(locksAt)}` : formatKickoff(locksAt);
+  return formatKickoffDate(locksAt);
 }
 
 interface GameCardProps {

@@ -57,7 +57,7 @@ export function GameSideButton({ game, sideName, onPress }: GameSideButtonProps)
         <AppText variant="control" numberOfLines={side.team ? 2 : 1} adjustsFontSizeToFit={!side.team}>
           {name}
         </AppText>
-        <View className="flex-row flex-wrap items-baseline gap-x-1.5">
+        <View className="flex-row flex-wrap items-baseline justify-between gap-x-1.5 pr-1.5">
           {score ? (
             <AppText variant="figureSmall" color={isWinner ? 'highlightText' : 'foreground'}>
               {score}

@@ -5,11 +5,12 @@ import { CornerMark } from './CornerMark';
 import { getNickname, NflTeamBadge } from './NflTeamBadge';
 
 export function SurvivorPickBadge({ pick, size }: { pick: SurvivorPick; size: number }): ReactElement {
+  const hasLost = pick.result === 'lost';
   const description = pick.choice ? `${getNickname(pick.choice)}, ${pick.result}` : 'hidden until kickoff';
   return (
-    <View accessible aria-label={`Week ${pick.week}: ${description}`}>
+    <View accessible aria-label={`Week ${pick.week}: ${description}`} className={hasLost ? 'pr-2' : 'pr-0'}>
       <NflTeamBadge nflTeam={pick.choice} size={size} />
-      {pick.result === 'lost' && <CornerMark hasLost />}
+      {hasLost && <CornerMark hasLost />}
     </View>
   );
 }

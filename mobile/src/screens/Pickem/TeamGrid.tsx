@@ -28,7 +28,7 @@ function TeamButton({ tile, onPress }: { tile: TeamTile; onPress: () => void }):
         isPicked ? 'border-primary bg-primaryTint' : unpickedClasses,
       )}
     >
-      <View className={clsx('mb-1', isDimmed ? 'opacity-40' : 'opacity-100')}>
+      <View className={clsx('mb-1', isDimmed ? 'opacity-60' : 'opacity-100')}>
         <NflTeamBadge nflTeam={nflTeam} size={40} />
       </View>
       <AppText variant="captionStrong" color={isDimmed ? 'foregroundMuted' : 'foreground'}>

@@ -17,7 +17,7 @@ export const CONTEST_TEXTS: Record<
     introduction: `Call the winners every week, for ${WEEKLY_PICK_POINTS} point each.`,
   },
   survivor: {
-    name: 'Survivor',
+    name: 'Survivor pool',
     icon: ShieldCheck,
     summary: "One team a week. Lose and you're out",
     introduction: "Pick one NFL team a week, and never the same one twice. Lose once and you're out.",

@@ -2,9 +2,16 @@ import type { Lock } from '@rafters/contracts/picks';
 import { format } from 'date-fns/format';
 import { minBy } from 'es-toolkit';
 
+const UNDECIDED_TIME = 'Time TBD';
+
 /** Returns "Thu 8:15 PM" in the phone's time zone. */
 export function formatKickoff(time: string | null): string {
-  return time ? format(time, 'EEE h:mm a') : 'Time TBD';
+  return time ? format(time, 'EEE h:mm a') : UNDECIDED_TIME;
+}
+
+/** Like `formatKickoff`, with the date: "Thu, Nov 19 · 8:15 PM". */
+export function formatKickoffDate(time: string | null): string {
+  return time ? format(time, 'EEE, MMM d · h:mm a') : UNDECIDED_TIME;
 }
 
 /** Returns the two largest units: "3d 4h", "2h 14m" or "4m 09s". */

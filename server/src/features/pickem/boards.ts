@@ -34,13 +34,12 @@ export async function getBoardResponse<Board>(
 ): Promise<BoardResponse<Board>> {
   const now = clock.getNow();
   const contests = (await listContests(pool, leagueId)).filter(({ type }) => query.types.includes(type));
-  const contest =
-    contests.find(({ year }) => year === query.year) ??
-    contests.findLast(({ endsAt }) => !hasPassed(endsAt, now)) ??
-    contests[0];
+  const currentContest = contests.findLast(({ endsAt }) => !hasPassed(endsAt, now));
+  const contest = contests.find(({ year }) => year === query.year) ?? currentContest ?? contests[0];
   return {
     serverTime: now.toISOString(),
     years: uniq(contests.map(({ year }) => year)),
+    isOffseason: !currentContest,
     board: contest ? await loadBoard(pool, { contest, userId, now }, query.week) : null,
   };
 }

@@ -8,6 +8,11 @@ import {
 } from '../../database/query';
 import { requireFound } from '../../http/apiError';
 
+export interface LeagueContests {
+  leagueId: string;
+  contestIds: string[];
+}
+
 const CONTEST_COLUMNS = 'id, league_id, year, type, matchup_source, first_week';
 
 /** Returns the league's contests, newest season first. `endsAt` is a week after the season's last NFL game. */
@@ -55,10 +60,7 @@ export function lockSyncedContests(
   );
 }
 
-export function listContestLeagues(
-  database: Database,
-  year: number,
-): Promise<{ leagueId: string; contestIds: string[] }[]> {
+export function listContestLeagues(database: Database, year: number): Promise<LeagueContests[]> {
   return queryRows(
     database,
     'SELECT league_id, json_agg(id) AS contest_ids FROM contests WHERE year = $1 GROUP BY league_id',

@@ -50,7 +50,7 @@ async function playSeason(lastFinalWeek) {
   source.seasons = generateSeasons(lastFinalWeek);
   server.clock.setTime(server.platforms.world.getFirstKickoff(2026, lastFinalWeek + 1));
   await ownLeague.syncLeague();
-  return { contest, user, teams: await listTeams() };
+  return { ownLeague, contest, user, champion, teams: await listTeams() };
 }
 
 test('locks at the Week 1 kickoff', async () => {
@@ -146,6 +146,18 @@ test('gives 5 points for the champion after the final', async () => {
   const { contest, user } = await playSeason(17);
 
   expect(await contest.getPointsByWeek(user)).toEqual({ [PREDICTIONS_WEEK]: 5 });
+});
+
+test("follows the commissioner's override of the champion", async () => {
+  const { ownLeague, contest, user, champion, teams } = await playSeason(17);
+  const override = {
+    championTeamId: teams.find(team => team.teamId !== champion.teamId).teamId,
+    runnerUpTeamId: null,
+  };
+
+  await ownLeague.commissioner.put(`${ownLeague.leaguePath}/vault/seasons/2026/champion`, override);
+
+  expect(await contest.getPointsByWeek(user)).toEqual({ [PREDICTIONS_WEEK]: 0 });
 });
 
 test("offers the current managers for next season's predictions", async () => {

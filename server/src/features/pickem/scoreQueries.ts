@@ -25,22 +25,26 @@ function storeScores(database: Database, selectPoints: string, values: unknown[]
   return queryRows(
     database,
     `INSERT INTO pick_scores (contest_id, user_id, week, points)
-     SELECT contest_id, user_id, week, counted.points
-     FROM (${selectPoints}) AS counted LEFT JOIN pick_scores AS stored USING (contest_id, user_id, week)
-     WHERE counted.points <> coalesce(stored.points, 0)
+     SELECT * FROM (${selectPoints}) AS counted
+     WHERE points <> coalesce(
+       (SELECT points FROM pick_scores
+        WHERE (contest_id, user_id, week) = (counted.contest_id, counted.user_id, counted.week)), 0)
      ON CONFLICT (contest_id, user_id, week) DO UPDATE SET points = excluded.points
      RETURNING contest_id, user_id, week, points`,
     values,
   );
 }
 
-/** Recounts `weeks` in every league's contest on NFL games. */
-export function recountNflWeeks(database: Database, year: number, weeks: number[]): Promise<ContestScore[]> {
-  return storeScores(
-    database,
-    selectWeeklyPoints("matchup_source = 'nfl' AND year = $1 AND week = ANY($2)"),
-    [year, weeks],
+/** Recounts `weeks` in those of `contestIds` that are on NFL games. */
+export function recountNflWeeks(
+  database: Database,
+  contestIds: string[],
+  weeks: number[],
+): Promise<ContestScore[]> {
+  const selectPoints = selectWeeklyPoints(
+    "matchup_source = 'nfl' AND contest_id = ANY($1) AND week = ANY($2)",
   );
+  return storeScores(database, selectPoints, [contestIds, weeks]);
 }
 
 export function recountWeeklyContest(database: Database, contestId: string): Promise<ContestScore[]> {

@@ -1,5 +1,5 @@
 import { LEADERBOARD_UPDATE } from '@rafters/contracts/leaderboard';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { generateLeague } from '../../../../test/fakes/generator/generateLeague';
 import { collectEvents } from '../../../../test/support/apiClient';
 import {
@@ -99,7 +99,10 @@ test('repeats a settlement that failed between its commit and its event', async 
   const { game, listPoints } = await startPickedContest();
   const events = collectEvents(await member.connectSocket(), LEADERBOARD_UPDATE.name);
   await storeUnsettledHomeWin(game);
-  await expect(settleChangedWeeks({ ...server.context, realtime: null })).rejects.toThrow();
+  vi.spyOn(server.context.realtime, 'emitToLeague').mockImplementationOnce(() => {
+    throw new Error('Injected failure');
+  });
+  await expect(settleChangedWeeks(server.context)).rejects.toThrow('Injected failure');
 
   await settleChangedWeeks(server.context);
 

@@ -10,7 +10,7 @@ import { syncFinishedWeeksJob } from './syncFinishedWeeks';
 
 const { server, league } = await setUpPickemLeague();
 const { clock, context } = server;
-const { scoreboard } = server.platforms;
+const { scoreboard, espn } = server.platforms;
 
 describe('pollGames', () => {
   const listStoredGames = async () => (await context.pool.query('SELECT * FROM nfl_games ORDER BY id')).rows;
@@ -74,7 +74,7 @@ describe('pollGames', () => {
     'keeps the stored games on the fault %s',
     async faultName => {
       const expectedGames = await listStoredGames();
-      scoreboard.overrideResponses(/./, FAULTS[faultName]);
+      for (const fake of [scoreboard, espn]) fake.overrideResponses(/./, FAULTS[faultName]);
 
       await refreshGames(context);
 

@@ -27,17 +27,19 @@ export interface NflScheduleSource {
 /** ESPN's fantasy API has a whole season's kickoffs in one response, but only its scoreboard has results. */
 export function createNflSchedule(
   pool: Pool,
-  configuration: Configuration | string,
+  configuration: Configuration,
   policyOverrides: Partial<PlatformClientOptions>,
 ): NflScheduleSource {
   const createClient = (baseUrl: string): PlatformClient =>
-    createPlatformClient(pool, { platform: 'espn', baseUrl, ...REQUEST_POLICY, ...policyOverrides });
-  const fantasyClient = createClient(
-    typeof configuration === 'string' ? configuration : configuration.ESPN_BASE_URL,
-  );
-  const scoreboardClient = createClient(
-    typeof configuration === 'string' ? configuration : configuration.ESPN_SCOREBOARD_BASE_URL,
-  );
+    createPlatformClient(pool, {
+      platform: 'espn',
+      budgetName: 'nfl-schedule',
+      baseUrl,
+      ...REQUEST_POLICY,
+      ...policyOverrides,
+    });
+  const fantasyClient = createClient(configuration.ESPN_BASE_URL);
+  const scoreboardClient = createClient(configuration.ESPN_SCOREBOARD_BASE_URL);
 
   return {
     async fetchSeasonSchedule(year, signal) {
