@@ -45,3 +45,15 @@ export async function captureQueryStates({ openApp, captureScreen, member }: Sce
   await waitForText(page, 'Try again');
   await captureScreen(page, 'offline-not-cached');
 }
+
+export async function captureOdds({ openApp, captureScreen, member }: SceneContext) {
+  const page = await openApp(member);
+  await openLeagueTab(page, 'Rankings');
+  await pressControl(page, 'Odds', 'tab');
+  await waitForText(page, 'Your odds');
+  await captureScreen(page, 'odds');
+  await pressControl(page, 'Season:');
+  await pressControl(page, 'Final', 'radio');
+  await waitForText(page, 'The race is over');
+  await captureScreen(page, 'odds-after-season');
+}

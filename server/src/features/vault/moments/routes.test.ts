@@ -1,5 +1,5 @@
-import sharp from 'sharp';
 import { expect, test } from 'vitest';
+import { uploadImage } from '../../../../../test/support/imageActions';
 import { setUpTestServer } from '../../../../../test/support/setUpTestServer';
 
 const server = await setUpTestServer();
@@ -13,14 +13,6 @@ async function addMoment(fields = {}) {
 
 async function findMoment(momentId) {
   return (await member.get(momentsPath)).body.items.find(moment => moment.id === momentId);
-}
-
-async function uploadImage() {
-  const png = await sharp({ create: { width: 4, height: 3, channels: 3, background: 'gold' } })
-    .png()
-    .toBuffer();
-  return (await commissioner.post(`${leaguePath}/images`).attach('image', png, 'photo.png').expect(201)).body
-    .url;
 }
 
 test('shows an added moment to members', async () => {
@@ -46,7 +38,7 @@ test('lists a season from its offseason back to its first week', async () => {
 });
 
 test('keeps the image through an edit', async () => {
-  const imageUrl = await uploadImage();
+  const imageUrl = await uploadImage(commissioner, leaguePath);
   const momentId = await addMoment({ imageUrl });
 
   await commissioner.put(`${momentsPath}/${momentId}`, { ...MOMENT, imageUrl }).expect(204);
@@ -55,7 +47,7 @@ test('keeps the image through an edit', async () => {
 });
 
 test('erases an image that an edit removes', async () => {
-  const imageUrl = await uploadImage();
+  const imageUrl = await uploadImage(commissioner, leaguePath);
 
   await commissioner.put(`${momentsPath}/${await addMoment({ imageUrl })}`, MOMENT).expect(204);
 
@@ -63,7 +55,7 @@ test('erases an image that an edit removes', async () => {
 });
 
 test('deletes a moment with its image', async () => {
-  const imageUrl = await uploadImage();
+  const imageUrl = await uploadImage(commissioner, leaguePath);
   const momentId = await addMoment({ imageUrl });
 
   await commissioner.delete(`${momentsPath}/${momentId}`).expect(204);
