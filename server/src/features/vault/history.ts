@@ -59,7 +59,8 @@ function listTeamSeasons(database: Database, leagueId: string): Promise<TeamSeas
            EXCEPT SELECT NULL
          ) AS playoff_team_ids,
          ARRAY(
-           SELECT unnest(ARRAY(SELECT DISTINCT to_team_id FROM transaction_assets WHERE transaction_id = transactions.id))
+           SELECT unnest(ARRAY(
+             SELECT DISTINCT unnest(ARRAY[from_team_id, to_team_id]) FROM transaction_assets WHERE transaction_id = transactions.id))
            FROM transactions WHERE season_id = seasons.id AND type = 'trade'
          ) AS trading_team_ids
        FROM seasons WHERE league_id = $1
