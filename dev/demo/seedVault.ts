@@ -31,7 +31,9 @@ async function seedMoments({ commissioner, dynasty: { league, leaguePath } }: De
 
 async function seedPinnedTrade({ commissioner, dynasty: { leaguePath } }: DemoLeagues) {
   const { suggested } = (await commissioner.get(`${leaguePath}/vault/trades`).expect(200)).body;
-  await commissioner.put(`${leaguePath}/vault/trades/${suggested[0].id}`, { title: 'The Blockbuster' }).expect(204);
+  await commissioner
+    .put(`${leaguePath}/vault/trades/${suggested[0].id}`, { title: 'The Blockbuster' })
+    .expect(204);
 }
 
 async function seedManualSeason({ commissioner, dynasty: { leaguePath, source, teams } }: DemoLeagues) {

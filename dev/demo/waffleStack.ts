@@ -3,7 +3,10 @@ import sharp from 'sharp';
 
 function drawWaffle(index: number) {
   const pockets = range(5).flatMap(column =>
-    range(5).map(row => `<rect x="${column * 58 - 138}" y="${row * 58 - 138}" width="44" height="44" rx="9" fill="#B96F1E"/>`),
+    range(5).map(
+      row =>
+        `<rect x="${column * 58 - 138}" y="${row * 58 - 138}" width="44" height="44" rx="9" fill="#B96F1E"/>`,
+    ),
   );
   const transform = `scale(1 .3) rotate(${38 + ((index * 11) % 17)})`;
   const drawSide = (offset: number, fill: string) =>
@@ -16,7 +19,9 @@ function drawWaffle(index: number) {
 
 /** Draws the photo of the demo's last-place punishment. */
 export function drawWaffleStack() {
-  const tiles = range(20).map(index => `<rect x="${index * 60}" y="${270 + (index % 2) * 60}" width="60" height="60" fill="#FFF4DC"/>`);
+  const tiles = range(20).map(
+    index => `<rect x="${index * 60}" y="${270 + (index % 2) * 60}" width="60" height="60" fill="#FFF4DC"/>`,
+  );
   return sharp(
     Buffer.from(`<svg xmlns="http://www.w3.org/2000/svg" width="1200" height="675">
       <rect width="1200" height="675" fill="#12777F"/>${tiles.join('')}

@@ -15,7 +15,9 @@ function scrollToText(page: Page, text: string) {
 /** Opens the Vault of a league that is generated for one scene, as its commissioner. */
 async function openGeneratedVault({ server, openApp }: SceneContext, options: LeagueOptions) {
   const user = await createSignedInUser(server, `vault${options.seed}@rafters.test`, 'Alex');
-  const externalLeagueId = server.platforms.sleeper.addLeague(generateLeague(server.platforms.world, options));
+  const externalLeagueId = server.platforms.sleeper.addLeague(
+    generateLeague(server.platforms.world, options),
+  );
   const league = await linkLeague(user, { externalLeagueId });
   await claimTeam(user, league.id);
   const page = await openApp(user);
@@ -68,6 +70,7 @@ export async function captureOffseason({ openApp, captureScreen, commissioner }:
 export async function captureMomentsAndTrades({ openApp, captureScreen, commissioner }: SceneContext) {
   const page = await openApp(commissioner);
   await openLeagueTab(page, 'Vault');
+  await waitForText(page, 'Highest week ever');
   await page.getByRole('tab', { name: 'Trades' }).last().click();
   await scrollToText(page, 'Biggest trades');
   await captureScreen(page, 'trades');
@@ -119,10 +122,21 @@ export async function captureFirstSeason(scene: SceneContext) {
 }
 
 export async function captureTwentySeasons(scene: SceneContext) {
-  const teamNames = TEAM_NAMES.map((name, index) => (index % 2 ? name : `The Unquestionably Great ${name} 🏈`));
-  const page = await openGeneratedVault(scene, { seed: 702, name: 'The Old Guard', format: 'redraft', seasonCount: 20, teamCount: 10, teamNames });
+  const teamNames = TEAM_NAMES.map((name, index) =>
+    index % 2 ? name : `The Unquestionably Great ${name} 🏈`,
+  );
+  const page = await openGeneratedVault(scene, {
+    seed: 702,
+    name: 'The Old Guard',
+    format: 'redraft',
+    seasonCount: 20,
+    teamCount: 10,
+    teamNames,
+  });
   await waitForText(page, 'Highest week ever');
   await scene.captureScreen(page, 'twenty-seasons');
+  await pressControl(page, 'See all 19 banners');
+  await scene.captureScreen(page, 'all-banners');
   await pressControl(page, 'champion: The Unquestionably');
   await waitForText(page, 'Last place');
   await scene.captureScreen(page, 'long-names');

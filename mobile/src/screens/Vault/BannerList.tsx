@@ -1,12 +1,14 @@
 import type { League } from '@rafters/contracts/leagues';
 import type { SeasonBanner } from '@rafters/contracts/vault';
 import { useNavigation } from '@react-navigation/native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { EmptyBanner } from '../../components/Artwork/ChampionBanner';
 import { Glow } from '../../components/Artwork/Glow';
 import { Touchable } from '../../components/Button/Touchable';
 import { AppText } from '../../components/Text/AppText';
+import { Icon } from '../../components/Text/Icon';
 import { SeasonBannerArtwork } from './SeasonBannerArtwork';
 
 /** This many banners fill the screen's width. A shorter list is drawn larger, and includes the season in progress. */
@@ -51,7 +53,7 @@ export function BannerList({ league, banners }: { league: League; banners: Seaso
   const navigation = useNavigation();
   const leagueId = league.id;
   const isCommissioner = league.role === 'commissioner';
-  const finishedBanners = banners.filter(banner => banner.isComplete || banner.champion);
+  const finishedBanners = banners.filter(banner => banner.isComplete);
   const visibleBanners = finishedBanners.length < FULL_ROW_COUNT ? banners : finishedBanners;
   const width = visibleBanners.length + Number(isCommissioner) < FULL_ROW_COUNT ? LARGE_WIDTH : REGULAR_WIDTH;
 
@@ -84,6 +86,18 @@ export function BannerList({ league, banners }: { league: League; banners: Seaso
           </BannerItem>
         )}
       </ScrollView>
+      {finishedBanners.length > FULL_ROW_COUNT && (
+        <Touchable
+          onPress={() => navigation.navigate('AllBanners', { leagueId })}
+          hitSlop={8}
+          className="min-h-7 flex-row items-center justify-center gap-0.5 self-center px-4"
+        >
+          <AppText variant="captionStrong" color="primaryText">
+            See all {finishedBanners.length} banners
+          </AppText>
+          <Icon icon={ChevronRight} size={14} color="primaryText" />
+        </Touchable>
+      )}
     </View>
   );
 }

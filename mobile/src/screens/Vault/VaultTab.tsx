@@ -1,8 +1,8 @@
 import type { League } from '@rafters/contracts/leagues';
 import { range } from 'es-toolkit';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
-import { QueryView, type QueryResult } from '../../components/Feedback/QueryView';
+import { QueryView } from '../../components/Feedback/QueryView';
 import { SegmentedControl } from '../../components/Input/SegmentedControl';
 import { useRefreshControl } from '../../components/Layout/useRefreshControl';
 import { SkeletonBlock, SkeletonRows } from '../../components/Skeleton/Skeleton';
@@ -17,6 +17,7 @@ import { MomentsSection } from './Moments/MomentsSection';
 import { RecordsSection } from './Records/RecordsSection';
 import { RivalriesSection } from './Rivalries/RivalriesSection';
 import { TradesSection } from './Trades/TradesSection';
+import { VaultSection } from './VaultSection';
 
 const SECTION_NAMES = ['Records', 'Moments', 'Trades', 'Rivalries'] as const;
 
@@ -52,6 +53,7 @@ export function VaultTab({ league }: { league: League }): ReactElement {
           refreshControl={refreshControl}
           showsVerticalScrollIndicator={false}
           keyboardShouldPersistTaps="handled"
+          contentContainerClassName="pb-4"
           stickyHeaderIndices={[1]}
         >
           <BannerList league={league} banners={banners} />
@@ -74,32 +76,15 @@ export function VaultTab({ league }: { league: League }): ReactElement {
             </VaultSection>
           )}
           {sectionName === 'Rivalries' && (
-            <VaultSection query={queries.Rivalries}>
-              {rivalries => (
-                <RivalriesSection
-                  league={league}
-                  rivalries={rivalries}
-                  managerId={managerId}
-                  onChangeManager={setManagerId}
-                />
-              )}
-            </VaultSection>
+            <RivalriesSection
+              league={league}
+              query={queries.Rivalries}
+              managerId={managerId}
+              onChangeManager={setManagerId}
+            />
           )}
         </ScrollView>
       )}
-    </QueryView>
-  );
-}
-
-interface VaultSectionProps<Data> {
-  query: QueryResult<Data>;
-  children: (data: Data) => ReactNode;
-}
-
-function VaultSection<Data>({ query, children }: VaultSectionProps<Data>): ReactElement {
-  return (
-    <QueryView query={query}>
-      {data => <View className="gap-3 px-4 pb-4 pt-3">{children(data)}</View>}
     </QueryView>
   );
 }

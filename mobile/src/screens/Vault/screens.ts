@@ -1,3 +1,4 @@
+import { AllBannersScreen } from './AllBannersScreen';
 import { MomentEditorScreen } from './Moments/MomentEditorScreen';
 import { RecordScreen } from './Records/RecordScreen';
 import { AllTimeTableScreen } from './Rivalries/AllTimeTableScreen';
@@ -8,6 +9,7 @@ import { ManualSeasonEditorScreen } from './Seasons/ManualSeasonEditorScreen';
 import { SeasonScreen } from './Seasons/SeasonScreen';
 
 export const VAULT_SCREENS = {
+  AllBanners: AllBannersScreen,
   VaultSeason: SeasonScreen,
   DraftBoard: DraftBoardScreen,
   ChampionEditor: ChampionEditorScreen,

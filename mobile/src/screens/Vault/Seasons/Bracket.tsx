@@ -11,6 +11,8 @@ import { SectionLabel } from '../../../components/Text/SectionLabel';
 import { formatNumber } from '../../../utils/formatNumber';
 import { layOutBracket, type BracketSlot } from './bracketLayout';
 
+const SLOT_HEIGHT = 72;
+
 function TeamLine({
   team,
   figure,
@@ -81,8 +83,6 @@ function Connectors({ count }: { count: number }): ReactElement {
   );
 }
 
-const SLOT_HEIGHT = 76;
-
 export function Bracket({ leagueId, rounds }: { leagueId: string; rounds: BracketRound[] }): ReactElement {
   const { fontScale } = useWindowDimensions();
   const columns = layOutBracket(rounds);
@@ -97,12 +97,12 @@ export function Bracket({ leagueId, rounds }: { leagueId: string; rounds: Bracke
       >
         {columns.map(({ title, slots }, columnIndex) => (
           <View key={title} className="items-end gap-1">
-            <View className="w-48">
+            <View className="w-[170px]">
               <SectionLabel>{title}</SectionLabel>
             </View>
             <View className="flex-row" style={{ height }}>
               {columnIndex > 0 && <Connectors count={slots.length} />}
-              <View className="w-48">
+              <View className="w-[170px]">
                 {slots.map((slot, slotIndex) => (
                   <View key={slotIndex} className="flex-1 justify-center">
                     <SlotCard leagueId={leagueId} slot={slot} />

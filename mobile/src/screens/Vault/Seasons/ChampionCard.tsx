@@ -12,18 +12,20 @@ import { SeasonBannerArtwork } from '../SeasonBannerArtwork';
 import { describeFinal, findStanding, getSeasonBanner } from './seasonFinalists';
 
 const BANNER_WIDTH = 104;
+const LONG_NAME_LENGTH = 20;
 
 /** Leads a season's screen and the offseason feed, and is the banner's share image. */
 export function ChampionCard({ season }: { season: VaultSeason }): ReactElement {
   const banner = getSeasonBanner(season);
   const standing = season.isManual ? null : findStanding(season, season.championTeamId);
+  const name = banner.champion?.name ?? (banner.isComplete ? 'Not on file' : 'To be decided');
 
   return (
     <SummaryCard tone={banner.champion ? 'gold' : 'violet'}>
       <Glow color="highlight" centerX={0.2} centerY={0.1} radiusX={0.5} radiusY={0.8} opacity={0.14} />
-      <View className="flex-row items-center gap-4">
+      <View className="flex-row items-center gap-3">
         {/* The negative margin hangs the banner from the card's top edge. */}
-        <View className="-mt-[18px] self-start">
+        <View className="-mt-4 ml-1.5 self-start">
           <SeasonBannerArtwork banner={banner} width={BANNER_WIDTH} />
         </View>
         <View className="flex-1 gap-1">
@@ -33,8 +35,13 @@ export function ChampionCard({ season }: { season: VaultSeason }): ReactElement 
               {season.year} champion
             </AppText>
           </View>
-          <AppText variant="title" numberOfLines={3}>
-            {banner.champion?.name ?? (banner.isComplete ? 'Not on file' : 'To be decided')}
+          <AppText
+            variant={name.length > LONG_NAME_LENGTH ? 'figure' : 'figureLarge'}
+            numberOfLines={3}
+            adjustsFontSizeToFit
+            className="uppercase"
+          >
+            {name}
           </AppText>
           <AppText variant="caption" color="foregroundSecondary" numberOfLines={3}>
             {describeFinal(season)}
@@ -46,7 +53,7 @@ export function ChampionCard({ season }: { season: VaultSeason }): ReactElement 
           stats={[
             { label: 'Record', value: formatRecord(standing), color: 'highlightText' },
             { label: 'Points', value: formatNumber(standing.pointsFor, 1) },
-            { label: 'Standing', value: formatOrdinal(standing.standingRank) },
+            { label: 'Reg. season', value: formatOrdinal(standing.standingRank) },
           ]}
         />
       )}

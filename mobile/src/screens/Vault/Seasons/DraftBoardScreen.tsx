@@ -28,6 +28,21 @@ function describePickNumber(pick: DraftPick, draft: DraftPick[]): string {
   return `${pick.round}.${String(pick.pickNumber - roundStart.pickNumber + 1).padStart(2, '0')}`;
 }
 
+/** Always two lines, so that the columns' cells line up. */
+function PlayerName({ name }: { name: string }): ReactElement {
+  const [firstName, ...otherNames] = name.split(' ');
+  return (
+    <>
+      <AppText variant="caption" numberOfLines={1}>
+        {firstName}
+      </AppText>
+      <AppText variant="control" numberOfLines={1}>
+        {otherNames.join(' ') || ' '}
+      </AppText>
+    </>
+  );
+}
+
 interface TeamColumnProps {
   leagueId: string;
   team: TeamSummary;
@@ -40,7 +55,7 @@ function TeamColumn({ leagueId, team, draft }: TeamColumnProps): ReactElement {
   const teamPicks = draft.filter(pick => pick.teamId === team.teamId);
 
   return (
-    <View className="w-[122px] gap-1.5 px-[3px]">
+    <View className="w-[112px] gap-1.5 px-[3px]">
       <Touchable onPress={() => openManager(team.managerId)} className="items-center gap-1 pb-1">
         <Avatar subject={team} />
         <AppText variant="captionStrong" numberOfLines={1} className="max-w-full">
@@ -51,7 +66,7 @@ function TeamColumn({ leagueId, team, draft }: TeamColumnProps): ReactElement {
         <Touchable
           key={pick.pickNumber}
           onPress={() => openPlayer(pick.player.playerId)}
-          className="overflow-hidden rounded-control border border-outline bg-card p-2"
+          className="overflow-hidden rounded-control border border-outline bg-card px-2 py-1.5"
         >
           <View
             className="absolute inset-0 opacity-[0.12]"
@@ -63,9 +78,7 @@ function TeamColumn({ leagueId, team, draft }: TeamColumnProps): ReactElement {
             </AppText>
             <PositionLabel position={pick.player.position} />
           </View>
-          <AppText variant="captionStrong" numberOfLines={1}>
-            {pick.player.name}
-          </AppText>
+          <PlayerName name={pick.player.name} />
         </Touchable>
       ))}
     </View>

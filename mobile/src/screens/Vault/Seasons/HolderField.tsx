@@ -3,10 +3,10 @@ import type { ManualSeasonFields, ManualSeasonInput } from '@rafters/contracts/v
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import { useState, type ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
-import { Avatar } from '../../../components/Avatar/Avatar';
 import { TextField } from '../../../components/Input/TextField';
 import type { SelectOption } from '../../../components/Sheet/OptionSheet';
 import { IconTile } from '../IconTile';
+import { toManagerOption } from '../managerOption';
 import { SelectField } from '../SelectField';
 
 interface HolderFieldProps {
@@ -21,6 +21,7 @@ export function HolderField({ control, name, label, managers }: HolderFieldProps
   const { field: managerField } = useController({ control, name: `${name}.managerId` });
   const { field: nameField, fieldState } = useController({ control, name: `${name}.name` });
   const [isNameTyped, setIsNameTyped] = useState(managerField.value === null && nameField.value !== '');
+  const selectionError = managerField.value ? fieldState.error?.message : 'Choose someone.';
   const options: SelectOption<string | null | undefined>[] = [
     {
       value: null,
@@ -28,12 +29,7 @@ export function HolderField({ control, name, label, managers }: HolderFieldProps
       description: 'Type their name',
       leading: <IconTile icon={UserRoundPlus} />,
     },
-    ...managers.map(manager => ({
-      value: manager.managerId,
-      label: manager.name,
-      description: manager.ownerName ?? undefined,
-      leading: <Avatar subject={manager} />,
-    })),
+    ...managers.map(toManagerOption),
   ];
 
   function chooseManager(managerId: string | null = null): void {
@@ -50,7 +46,7 @@ export function HolderField({ control, name, label, managers }: HolderFieldProps
         options={options}
         value={isNameTyped ? null : (managerField.value ?? undefined)}
         onChange={chooseManager}
-        errorMessage={isNameTyped ? undefined : fieldState.error?.message}
+        errorMessage={fieldState.error && !isNameTyped ? selectionError : undefined}
       />
       {isNameTyped && (
         <TextField

@@ -32,5 +32,5 @@ export function describeFinal(season: VaultSeason): string {
       : 'This banner goes up after the final.';
   if (!runnerUp) return 'Banners hang forever.';
   const score = season.isManual ? null : findFinalScore(season);
-  return score ? `Beat ${runnerUp.name} ${score} in the final.` : `Finished ahead of ${runnerUp.name}.`;
+  return score ? `${score} over ${runnerUp.name} in the final.` : `Finished ahead of ${runnerUp.name}.`;
 }
