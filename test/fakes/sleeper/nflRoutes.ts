@@ -9,6 +9,8 @@ import { createWorthFunction, HALF_PPR_SCORING } from '../generator/simulation';
 const PPR_SCORING = { ...HALF_PPR_SCORING, rec: 1 };
 /** What a second quarterback slot adds to a quarterback's worth. */
 const SUPERFLEX_BONUS = 7;
+/** Without these, running backs would fill the first round. */
+const DRAFT_FACTORS = { QB: 2.3, WR: 1.45, TE: 1.9 };
 
 function toCatalogueEntry(world: NflWorld, player: NflPlayer) {
   const isActive = player.lastYear >= world.currentYear;
@@ -55,7 +57,11 @@ function toSeasonProjections(world: NflWorld, year: number) {
     const getWorth = createWorthFunction(world, year, isDynasty);
     return orderBy(
       players,
-      [player => getWorth(player) + (player.position === 'QB' ? quarterbackBonus : 0)],
+      [
+        player =>
+          getWorth(player) * (DRAFT_FACTORS[player.position] ?? 1) +
+          (player.position === 'QB' ? quarterbackBonus : 0),
+      ],
       ['desc'],
     );
   }

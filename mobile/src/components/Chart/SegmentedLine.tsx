@@ -13,9 +13,10 @@ import {
 } from './chartGeometry';
 
 export const PLOT_HEIGHT = 150;
+export const PLOT_TOP = 8;
 export const VALUE_AXIS_WIDTH = 26;
-/** Keeps the ends of the line inside the plot. */
-export const PLOT_PADDING = 4;
+/** Leaves room for the labels under the ends of the line. */
+export const PLOT_PADDING = 8;
 /** A longer line is unreadable at a phone's width, so it is drawn faintly under its coloured moving average. */
 export const MAX_UNSMOOTHED_POINT_COUNT = 70;
 const AVERAGE_RADIUS = 4;
@@ -54,8 +55,7 @@ export const SegmentedLine = memo(function SegmentedLine({
       data={toItems(points.map(point => point.value))}
       color={colors.outlineEmphasis}
       strokeLinecap="round"
-      hideDataPoints={points.length > 1}
-      dataPointsColor={points[0]?.color}
+      hideDataPoints
       width={plotWidth}
       height={PLOT_HEIGHT}
       spacing={spacing}
@@ -69,6 +69,7 @@ export const SegmentedLine = memo(function SegmentedLine({
       yAxisLabelTexts={range(SECTION_COUNT + 1).map(index => formatNumber(minimum + index * step))}
       yAxisLabelWidth={VALUE_AXIS_WIDTH}
       yAxisTextStyle={{ color: colors.foregroundMuted, fontFamily: FONT_FAMILIES.regular, fontSize: 11 }}
+      yAxisExtraHeight={PLOT_TOP}
       yAxisThickness={0}
       xAxisColor={colors.outline}
       xAxisLabelsHeight={0}

@@ -8,10 +8,16 @@ import {
   useTapGesture,
 } from 'react-native-gesture-handler';
 import { AppText } from '../Text/AppText';
-import { layOutTicks, type AxisTick, type ChartPoint } from './chartGeometry';
-import { PLOT_HEIGHT, PLOT_PADDING, SegmentedLine, VALUE_AXIS_WIDTH } from './SegmentedLine';
+import {
+  calculateValueAxis,
+  SECTION_COUNT,
+  selectVisibleTicks,
+  type AxisTick,
+  type ChartPoint,
+} from './chartGeometry';
+import { PLOT_HEIGHT, PLOT_PADDING, PLOT_TOP, SegmentedLine, VALUE_AXIS_WIDTH } from './SegmentedLine';
 
-const TICK_LABEL_WIDTH = 40;
+const TICK_LABEL_WIDTH = 46;
 /** A drag moves the selection after this much horizontal movement, so that vertical scrolling still works. */
 const ACTIVATION_DISTANCE = 6;
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
@@ -39,6 +45,9 @@ export function TouchLineChart({
   const plotWidth = width - VALUE_AXIS_WIDTH;
   const spacing = (plotWidth - 2 * PLOT_PADDING) / Math.max(1, points.length - 1);
   const firstPointOffset = VALUE_AXIS_WIDTH + PLOT_PADDING;
+  const getPointX = (index: number): number => firstPointOffset + index * spacing;
+  const { minimum, step } = calculateValueAxis(points);
+  const selectedPoint = points[selectedIndex];
 
   const selectIndex = (index: number): void => onSelect(clamp(Math.round(index), 0, points.length - 1));
   const selectTouchedPoint = ({ x }: { x: number }): void => selectIndex((x - firstPointOffset) / spacing);
@@ -58,6 +67,9 @@ export function TouchLineChart({
         role="slider"
         accessibilityRole="adjustable"
         aria-label={label}
+        aria-valuemin={0}
+        aria-valuemax={points.length - 1}
+        aria-valuenow={selectedIndex}
         aria-valuetext={selectionText}
         accessibilityActions={ACCESSIBILITY_ACTIONS}
         onAccessibilityAction={({ nativeEvent }) =>
@@ -68,18 +80,30 @@ export function TouchLineChart({
       >
         {plotWidth > 0 && (
           <View pointerEvents="none" className="absolute inset-0">
-            <SegmentedLine points={points} plotWidth={plotWidth} spacing={spacing} />
             <View
-              className="absolute top-2.5 w-px bg-foregroundSecondary"
-              style={{ left: firstPointOffset + selectedIndex * spacing, height: PLOT_HEIGHT }}
+              className="absolute w-px bg-outlineEmphasis"
+              style={{ left: getPointX(selectedIndex), top: PLOT_TOP, height: PLOT_HEIGHT }}
             />
-            {layOutTicks(ticks, { spacing, plotWidth, labelWidth: TICK_LABEL_WIDTH }).map(tick => (
+            <SegmentedLine points={points} plotWidth={plotWidth} spacing={spacing} />
+            {selectedPoint && (
+              <View
+                className="absolute -ml-1.5 -mt-1.5 h-3 w-3 rounded-full border-2 border-foreground"
+                style={{
+                  left: getPointX(selectedIndex),
+                  top:
+                    PLOT_TOP + PLOT_HEIGHT * (1 - (selectedPoint.value - minimum) / (step * SECTION_COUNT)),
+                  backgroundColor: selectedPoint.color,
+                }}
+              />
+            )}
+            {selectVisibleTicks(ticks, TICK_LABEL_WIDTH / spacing).map(tick => (
               <AppText
                 key={tick.label}
                 variant="small"
                 color="foregroundMuted"
-                className="absolute bottom-0"
-                style={{ left: firstPointOffset + tick.left }}
+                numberOfLines={1}
+                className="absolute bottom-0 text-center"
+                style={{ left: getPointX(tick.index) - TICK_LABEL_WIDTH / 2, width: TICK_LABEL_WIDTH }}
               >
                 {tick.label}
               </AppText>

@@ -47,16 +47,12 @@ export function calculateMovingAverages(points: ChartPoint[], radius: number): n
   );
 }
 
-/** Returns the offset of each tick whose label fits beside the one before it and within `plotWidth`. */
-export function layOutTicks(
-  ticks: AxisTick[],
-  { spacing, plotWidth, labelWidth }: { spacing: number; plotWidth: number; labelWidth: number },
-): { label: string; left: number }[] {
-  const visibleTicks: { label: string; left: number }[] = [];
-  for (const { index, label } of ticks) {
-    const left = Math.min(index * spacing, plotWidth - labelWidth);
+/** Drops each tick that is fewer than `minIndexGap` points after the previous visible one. */
+export function selectVisibleTicks(ticks: AxisTick[], minIndexGap: number): AxisTick[] {
+  const visibleTicks: AxisTick[] = [];
+  for (const tick of ticks) {
     const previous = visibleTicks.at(-1);
-    if (!previous || left - previous.left >= labelWidth) visibleTicks.push({ label, left });
+    if (!previous || tick.index - previous.index >= minIndexGap) visibleTicks.push(tick);
   }
   return visibleTicks;
 }

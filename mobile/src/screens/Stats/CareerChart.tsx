@@ -100,7 +100,7 @@ export function CareerChart({ career }: { career: PlayerCareer }): ReactElement 
       />
       {games.length > MAX_UNSMOOTHED_POINT_COUNT && (
         <AppText variant="caption" color="foregroundSecondary">
-          The bold line is his running average. Pick a season to zoom in.
+          The bold line is the running average. Pick a season to zoom in.
         </AppText>
       )}
     </Card>

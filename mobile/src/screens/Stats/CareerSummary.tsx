@@ -14,8 +14,9 @@ import { getFormColor } from './playerFormat';
 
 export function CareerSummary({ career: { player, stints } }: { career: PlayerCareer }): ReactElement {
   const rosterCount = uniqBy(stints, stint => stint.team.managerId).length;
+  const nflTeamName = NFL_TEAMS[player.nflTeam ?? '']?.nickname ?? 'No NFL team';
   const details = joinDetails(
-    NFL_TEAMS[player.nflTeam ?? '']?.nickname ?? 'No NFL team',
+    player.position !== 'DEF' && nflTeamName,
     player.injuryStatus,
     rosterCount > 0 && formatCount(rosterCount, 'roster'),
   );

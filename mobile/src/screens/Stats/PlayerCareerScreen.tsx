@@ -19,6 +19,8 @@ import { CareerSummary } from './CareerSummary';
 import { CAREER_EXPLANATIONS } from './explanations';
 import { StintTable } from './StintTable';
 
+const SHARED_STINT_COUNT = 5;
+
 const SKELETON = (
   <>
     <SkeletonBlock className="h-40" />
@@ -45,7 +47,9 @@ export function PlayerCareerScreen({
           caption={`${currentData.player.name} in our league`}
         >
           <CareerSummary career={currentData} />
-          {currentData.stints.length > 0 && <StintTable leagueId={leagueId} stints={currentData.stints} />}
+          {currentData.stints.length > 0 && (
+            <StintTable leagueId={leagueId} stints={currentData.stints.slice(-SHARED_STINT_COUNT)} />
+          )}
         </ShareButton>
       )}
     </Header>

@@ -47,7 +47,7 @@ export function PlayerFilterBar({ positions, filters, onChange }: PlayerFilterBa
 
   return (
     <FilterRow>
-      <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerClassName="gap-1.5">
+      <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerClassName="gap-1">
         {[null, ...positions].map(position => (
           <View key={position ?? 'All'}>
             <Chip

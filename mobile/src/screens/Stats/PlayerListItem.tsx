@@ -45,7 +45,7 @@ export const PlayerListItem = memo(function PlayerListItem({
           onPress={() => onOpen(player.playerId)}
         >
           <Jersey player={player} />
-          <View className="-mr-2 flex-1">
+          <View className="-mr-1 flex-1">
             <AppText variant="row" numberOfLines={1}>
               {isNameAbbreviated ? abbreviatePlayerName(player) : name}
             </AppText>

@@ -19,6 +19,16 @@ function containsWeek(stint: StintRange, { year, week }: NflWeek): boolean {
   );
 }
 
+/** A mid-week trade can leave a player on both rosters. That week's game counts once, for the stint that it ends. */
+function isCountedInEarlierStint(game: CareerGame, stint: StintRange, previous?: StintRange): boolean {
+  return (
+    game.year === stint.startYear &&
+    game.week === stint.startWeek &&
+    game.year === previous?.endYear &&
+    game.week === previous.endWeek
+  );
+}
+
 /** Assigns each played week to its stint, and totals each stint. */
 export function summarizeCareer(
   stints: StoredStint[],
@@ -35,8 +45,10 @@ export function summarizeCareer(
 
   return {
     games,
-    stints: stints.map(stint => {
-      const stintGames = games.filter(game => containsWeek(stint, game));
+    stints: stints.map((stint, index) => {
+      const stintGames = games.filter(
+        game => containsWeek(stint, game) && !isCountedInEarlierStint(game, stint, stints[index - 1]),
+      );
       const points = sumBy(stintGames, game => game.points);
       return {
         ...stint,

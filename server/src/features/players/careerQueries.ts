@@ -29,7 +29,7 @@ export function listPlayerStints(
     `SELECT start_year, start_week, end_year, end_week, week_count, acquisition,
        (SELECT summary FROM team_summaries WHERE team_id = last_team_id) AS team
      FROM roster_stints WHERE league_id = $1 AND player_id = $2
-     ORDER BY start_year, start_week`,
+     ORDER BY start_year, start_week, end_year, end_week`,
     [leagueId, playerId],
   );
 }

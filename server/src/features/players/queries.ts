@@ -25,6 +25,7 @@ export function listEligiblePlayers(database: Database, positions: Position[]): 
   );
 }
 
+/** A player who is traded mid-week can be on two rosters, with 0 points on one. The other entry is kept. */
 export async function getRosteredPoints(
   database: Database,
   leagueId: string,
@@ -32,9 +33,9 @@ export async function getRosteredPoints(
 ): Promise<RosteredPoints> {
   const rows = await queryRows<{ playerId: string; pointsByWeek: Record<number, number> }>(
     database,
-    `SELECT player_id, json_object_agg(week, points) AS points_by_week FROM weekly_scores
+    `SELECT player_id, json_object_agg(week, points ORDER BY abs(points)) AS points_by_week FROM weekly_scores
      WHERE season_id = (SELECT id FROM seasons WHERE league_id = $1 AND year = $2)
-     GROUP BY player_id`,
+     GROUP BY player_id ORDER BY player_id`,
     [leagueId, year],
   );
   return new Map(rows.map(row => [row.playerId, row.pointsByWeek]));

@@ -34,6 +34,11 @@ export function listPlayedPoints(weeklyPoints: WeeklyPoints): number[] {
   return weeklyPoints.filter(isNotNil);
 }
 
+/** Returns 0 if there is none. */
+export function getLastPlayedWeek(weeklyPoints: WeeklyPoints): number {
+  return weeklyPoints.findLastIndex(isNotNil) + 1;
+}
+
 /** Some ESPN and MyFantasyLeague rules have no matching stat, so `scoring` can misstate a whole position. */
 function listMisscoredPositions({
   scoring,

@@ -1,6 +1,11 @@
 import type { SeasonProjections, StatLine, StatLines } from '../../platforms/nflDataSource';
 import type { ScoredSeason } from '../players/scoredSeasons';
-import { scoreStatLine, type SeasonPoints } from '../players/weeklyPoints';
+import {
+  getLastPlayedWeek,
+  scoreStatLine,
+  type SeasonPoints,
+  type WeeklyPoints,
+} from '../players/weeklyPoints';
 import { getDraftPositionValue } from './curves';
 import { getMarket, type PlayerOutlook } from './marketValue';
 import { getPickValue } from './pickValues';
@@ -41,17 +46,19 @@ export function hasProjection({ weekProjections, seasonProjections }: Evidence, 
   return Boolean(weekProjections?.[playerId] ?? seasonProjections?.statLines[playerId]);
 }
 
-/** Prefers average draft position. The league's own draft speaks only for rookies and others without a previous season. */
+/** Prefers average draft position to the league's own draft. */
 function getDraftValue(
   evidence: Evidence,
   playerId: string,
   draftPosition: number | undefined,
 ): number | null {
-  const { format } = evidence.season;
+  const { format, lastFinalWeek } = evidence.season;
   if (draftPosition) return getDraftPositionValue(format, draftPosition);
 
   const result = evidence.draftResults?.get(playerId);
-  if (!result || evidence.previousPoints?.has(playerId)) return null;
+  // In the offseason, a returning player's draft may still lie ahead. A rookie is on a roster only after his.
+  const isDraftKnown = lastFinalWeek > 0 || !evidence.previousPoints?.has(playerId);
+  if (!result || !isDraftKnown) return null;
   return format === 'dynasty' && result.roundCount <= MAX_ROOKIE_DRAFT_ROUND_COUNT
     ? getPickValue({ format, round: result.round, yearsAhead: 0 })
     : getDraftPositionValue(format, result.rank);
@@ -62,6 +69,10 @@ export function listPlayerOutlooks(evidence: Evidence): PlayerOutlook[] {
   const { season, points, previousPoints, weekProjections, seasonProjections, draftResults } = evidence;
   const market = getMarket(season);
   const seasonStartMs = getSeasonStartMs(season.year);
+  const getKnownPoints = (playerId: string): WeeklyPoints =>
+    points.get(playerId)?.slice(0, season.lastFinalWeek) ?? [];
+  // A week without anyone's score is missing data, not an absence.
+  const lastScoredWeek = Math.max(0, ...[...points.keys()].map(getKnownPoints).map(getLastPlayedWeek));
   // A projection of 0 means that the league's scoring is unknown for its stats.
   const scoreProjection = (statLine?: StatLine): number | null =>
     (statLine && scoreStatLine(statLine, season.scoring)) || null;
@@ -77,7 +88,7 @@ export function listPlayerOutlooks(evidence: Evidence): PlayerOutlook[] {
     const player = season.findPlayer(playerId);
     if (!player) return [];
     const pointsEvidence: PointsEvidence = {
-      weeklyPoints: points.get(playerId)?.slice(0, season.lastFinalWeek) ?? [],
+      weeklyPoints: getKnownPoints(playerId),
       previousWeeklyPoints: previousPoints?.get(playerId) ?? [],
       weekProjection: scoreProjection(weekProjections?.[playerId]),
       seasonProjection: scoreProjection(seasonProjections?.statLines[playerId]),
@@ -88,7 +99,7 @@ export function listPlayerOutlooks(evidence: Evidence): PlayerOutlook[] {
       age: player.birthDate ? (seasonStartMs - Date.parse(player.birthDate)) / YEAR_MS : null,
       projectedPoints: calculateProjectedPoints(pointsEvidence),
       draftValue: getDraftValue(evidence, playerId, seasonProjections?.draftPositions[playerId]?.[market]),
-      absentWeekCount: countAbsentWeeks(pointsEvidence, season.lastFinalWeek),
+      absentWeekCount: countAbsentWeeks(pointsEvidence, lastScoredWeek),
       premium: 0,
     };
   });

@@ -1,5 +1,5 @@
-import { isNotNil, sum } from 'es-toolkit';
-import { listPlayedPoints, type WeeklyPoints } from '../players/weeklyPoints';
+import { sum } from 'es-toolkit';
+import { getLastPlayedWeek, listPlayedPoints, type WeeklyPoints } from '../players/weeklyPoints';
 
 // Weights are in games of the current season.
 const WEEK_PROJECTION_WEIGHT = 8;
@@ -43,9 +43,8 @@ export function calculateProjectedPoints(evidence: PointsEvidence): number | nul
 /** Counts the weeks since the player's last game, less one for a bye. A projection for the coming week ends the absence. */
 export function countAbsentWeeks(
   { weeklyPoints, weekProjection }: PointsEvidence,
-  lastFinalWeek: number,
+  lastScoredWeek: number,
 ): number {
   if (weekProjection !== null) return 0;
-  const lastPlayedWeek = weeklyPoints.findLastIndex(isNotNil) + 1;
-  return Math.max(0, lastFinalWeek - lastPlayedWeek - BYE_WEEK_COUNT);
+  return Math.max(0, lastScoredWeek - getLastPlayedWeek(weeklyPoints) - BYE_WEEK_COUNT);
 }
