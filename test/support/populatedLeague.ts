@@ -62,7 +62,7 @@ async function addContests(server: TestServer, league: TestLeague) {
     customQuestions: [{ prompt: 'A tie?', options: ['Yes', 'No'] }],
   });
   const { questions } = (await league.member.get(predictions.path)).body;
-  const questionId = questions.find(question => question.kind === 'custom').id;
+  const { questionId } = questions.find(question => question.kind === 'custom');
   await predictions.submitPick(league.member, { questionId, choice: 'Yes' }).expect(204);
   return { contestId: predictions.id, questionId };
 }
