@@ -7,9 +7,6 @@ import { listRecordedPlayers, startEspnReplay } from './espnReplay';
 import { setUpReplayServer } from './recordedLeagues';
 import { getRecordingPath, readRecording } from './recordingFiles';
 
-/** Matches that contradict the reference and are right, by ESPN id. */
-const CHECKED_DISAGREEMENTS = {};
-
 const server = await setUpReplayServer('ESPN_BASE_URL', await startEspnReplay());
 const catalogue = readRecording('sleeper', 'nfl', 'v1/players/nfl.json');
 const referenceRows = readFileSync(getRecordingPath('reference', 'player_ids.csv'), 'utf8')
@@ -46,6 +43,7 @@ async function matchRecordedPlayers() {
 
 const players = await matchRecordedPlayers();
 
+// The catalogue has swapped the ESPN ids of Tyler Conklin and Ryan Izzo, so both stay separate players.
 test('finds at least 98% of the players whom the reference places in the catalogue', () => {
   const cataloguedEspnIds = new Set(
     referenceRows.filter(row => row.sleeperId in catalogue).map(row => row.espnId),
@@ -60,7 +58,7 @@ test('finds at least 98% of the players whom the reference places in the catalog
   expect(missedNames.length / cataloguedPlayers.length).toBeLessThanOrEqual(0.02);
 });
 
-test('disagrees with the reference only where that has been checked', () => {
+test('makes no match that contradicts the reference', () => {
   const disagreements = players.filter(({ espnId, matchedId }) => {
     const rows = referenceRows.filter(row => row.espnId === espnId || row.sleeperId === matchedId);
     return (
@@ -68,7 +66,7 @@ test('disagrees with the reference only where that has been checked', () => {
     );
   });
 
-  expect(disagreements.filter(({ espnId }) => !(espnId in CHECKED_DISAGREEMENTS))).toEqual([]);
+  expect(disagreements).toEqual([]);
 });
 
 test('matches all 32 team defences', () => {

@@ -6,6 +6,8 @@ export interface SeasonDownload {
   trackRequired<Body>(request: Promise<Body>): Promise<Body>;
   /** Counts `request` toward the progress. A platform failure gives `fallback`, and sets `hasFailedRequest`. */
   trackOptional<Body>(request: Promise<Body>, fallback: Body): Promise<Body>;
+  /** Like `trackOptional`, but a transient failure fails the season, because `fallback` would replace stored data. */
+  trackIfAvailable<Body>(request: Promise<Body>, fallback: Body): Promise<Body>;
   hasFailedRequest(): boolean;
   /** Whether a failed optional request may succeed in a later sync. */
   hasTransientFailure(): boolean;
@@ -28,16 +30,24 @@ export function createSeasonDownload(
     return body;
   }
 
+  function trackWithFallback<Body>(
+    request: Promise<Body>,
+    fallback: Body,
+    isTolerated: (code: PlatformErrorCode) => boolean,
+  ): Promise<Body> {
+    return trackRequired(
+      request.catch(error => {
+        if (!(error instanceof PlatformError) || !isTolerated(error.code)) throw error;
+        failureCodes.push(error.code);
+        return fallback;
+      }),
+    );
+  }
+
   return {
     trackRequired,
-    trackOptional: (request, fallback) =>
-      trackRequired(
-        request.catch(error => {
-          if (!(error instanceof PlatformError)) throw error;
-          failureCodes.push(error.code);
-          return fallback;
-        }),
-      ),
+    trackOptional: (request, fallback) => trackWithFallback(request, fallback, () => true),
+    trackIfAvailable: (request, fallback) => trackWithFallback(request, fallback, isPermanentFailure),
     hasFailedRequest: () => failureCodes.length > 0,
     hasTransientFailure: () => !failureCodes.every(isPermanentFailure),
   };

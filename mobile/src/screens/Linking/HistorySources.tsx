@@ -36,7 +36,7 @@ function EarlierSeasonActions({ leagueId, seasons }: HistoryProps): ReactElement
   }
 
   return (
-    <View className="flex-row flex-wrap gap-2">
+    <View className="flex-row flex-wrap justify-end gap-2">
       {countImportedSeasons(seasons) < seasons.length && (
         <Button
           size="small"
@@ -66,27 +66,29 @@ function EarlierSeasonActions({ leagueId, seasons }: HistoryProps): ReactElement
 export function HistorySources({ leagueId, seasons }: HistoryProps): ReactElement {
   const earlierSeasons = seasons.filter(season => season.connectionId !== seasons[0]?.connectionId);
   return (
-    <SummaryCard>
-      <View className="gap-1">
-        <AppText variant="label" color="highlightText">
-          Your history so far
-        </AppText>
-        {uniqBy(seasons, season => season.connectionId).map(({ connectionId, platform }) => {
-          const connectionSeasons = seasons.filter(season => season.connectionId === connectionId);
-          return (
-            <View key={connectionId} className="flex-row items-center justify-between gap-3">
-              <AppText variant="figureLarge">{formatYears(connectionSeasons)}</AppText>
-              <AppText variant="caption" color="foregroundSecondary" className="shrink text-right">
-                {joinDetails(
-                  PLATFORM_NAMES[platform],
-                  formatCount(countImportedSeasons(connectionSeasons), 'season'),
-                )}
-              </AppText>
-            </View>
-          );
-        })}
-      </View>
+    <>
+      <SummaryCard>
+        <View className="gap-1">
+          <AppText variant="label" color="highlightText">
+            Your history so far
+          </AppText>
+          {uniqBy(seasons, season => season.connectionId).map(({ connectionId, platform }) => {
+            const connectionSeasons = seasons.filter(season => season.connectionId === connectionId);
+            return (
+              <View key={connectionId} className="flex-row items-center justify-between gap-3">
+                <AppText variant="figureLarge">{formatYears(connectionSeasons)}</AppText>
+                <AppText variant="caption" color="foregroundSecondary" className="shrink text-right">
+                  {joinDetails(
+                    PLATFORM_NAMES[platform],
+                    formatCount(countImportedSeasons(connectionSeasons), 'season'),
+                  )}
+                </AppText>
+              </View>
+            );
+          })}
+        </View>
+      </SummaryCard>
       {earlierSeasons.length > 0 && <EarlierSeasonActions leagueId={leagueId} seasons={earlierSeasons} />}
-    </SummaryCard>
+    </>
   );
 }

@@ -39,7 +39,7 @@ test.each([
   ['Chigoziem Okonkwo', 'Chig Okonkwo'],
   ['Hollywood Brown', 'Marquise Brown'],
 ])('matches %s with %s at the same position', (name, storedName) => {
-  expect(findMatch(createPlayer(name), createCandidate(storedName))).toBe('stored');
+  expect(findMatch(createPlayer(name), createCandidate(storedName, { rookieYear: 2021 }))).toBe('stored');
 });
 
 test.each([
@@ -102,6 +102,11 @@ test.each([
     'a teammate with the same surname',
     createPlayer('Devin Smith'),
     createCandidate('DeVonta Smith', { nflTeam: 'KC' }),
+  ],
+  [
+    'a short form of a player who may have come later',
+    createPlayer('Rod Smith'),
+    createCandidate('Rodney Smith'),
   ],
 ])('does not match %s', (_description, player, candidate) => {
   expect(findMatch(player, candidate)).toBeUndefined();

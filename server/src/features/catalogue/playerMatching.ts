@@ -21,6 +21,8 @@ interface Evidence {
   hasSameId: boolean;
   hasOtherId: boolean;
   isOtherGeneration: boolean;
+  /** The candidate is known to have entered the NFL by the described season. */
+  hasEnteredNfl: boolean;
   hasSameName: boolean;
   hasRelatedFirstName: boolean;
   hasEqualSurnames: boolean;
@@ -40,16 +42,16 @@ const MATCH_RULES: ((evidence: Evidence) => boolean)[] = [
   ({ hasSameName, hasSamePosition }) => hasSameName && hasSamePosition,
   // Platforms disagree on the position of fullbacks and converted players.
   ({ hasSameName, hasSameTeam }) => hasSameName && hasSameTeam,
-  // Kenny and Kenneth.
-  ({ hasRelatedFirstName, hasEqualSurnames, hasSamePosition }) =>
-    hasRelatedFirstName && hasEqualSurnames && hasSamePosition,
+  // Kenny and Kenneth. But Rod is not the Rodney who may have entered the NFL later.
+  ({ hasRelatedFirstName, hasEqualSurnames, hasSamePosition, hasEnteredNfl }) =>
+    hasRelatedFirstName && hasEqualSurnames && hasSamePosition && hasEnteredNfl,
   // Cropper and Moreno-Cropper.
   ({ hasRelatedFirstName, hasCommonSurname, hasSamePosition, hasSameTeam }) =>
     hasRelatedFirstName && hasCommonSurname && hasSamePosition && hasSameTeam,
 ];
 
 function isOtherGeneration(player: PlayerDescription, { birthDate, rookieYear }: MatchCandidate): boolean {
-  // The catalogue's rookie year is one too late for some players who missed their first season.
+  // A player who missed his first season can be listed with the next one as his rookie year.
   if (rookieYear !== null && rookieYear > player.year + 1) return true;
   if (birthDate === null) return false;
   const birthYear = parseInt(birthDate);
@@ -68,6 +70,7 @@ function collectEvidence(player: PlayerDescription, candidate: MatchCandidate): 
     hasSameId: idAgreements.includes(true),
     hasOtherId: idAgreements.includes(false),
     isOtherGeneration: isOtherGeneration(player, candidate),
+    hasEnteredNfl: candidate.rookieYear !== null && candidate.rookieYear <= player.year,
     hasSameName: name.fullName === candidateName.fullName,
     hasRelatedFirstName: haveRelatedFirstNames(name, candidateName),
     hasEqualSurnames: haveEqualSurnames(name, candidateName),

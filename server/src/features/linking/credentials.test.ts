@@ -14,7 +14,7 @@ async function queryRows(sql, values = []) {
 
 async function listTablesContaining(texts) {
   const tables = await queryRows(
-    "SELECT format('%I.%I', schemaname, tablename) AS name FROM pg_stat_user_tables",
+    "SELECT format('%I.%I', schemaname, relname) AS name FROM pg_stat_user_tables",
   );
   const patterns = texts.map(text => `%${text}%`);
   return queryRows(

@@ -3,6 +3,7 @@ import { FAULTS } from '../../../../test/fakes/fakeHttpServer';
 import { waitForSync } from '../../../../test/support/leagueActions';
 import { addFakeLeague, signInToPlatform } from '../../../../test/support/platformLeagues';
 import { setUpTestServer } from '../../../../test/support/setUpTestServer';
+import { waitForValuation } from '../../../../test/support/valuation';
 
 const server = await setUpTestServer();
 
@@ -49,6 +50,17 @@ test("keeps the league's name and platform", async () => {
   const { addEarlierSeasons } = await createMovedLeague('espn', { name: 'Old Name' });
 
   expect(await addEarlierSeasons()).toMatchObject({ name: 'Sunday Syndicate', platform: 'sleeper' });
+});
+
+test('posts nothing about the earlier seasons', async () => {
+  const { addEarlierSeasons, league } = await createMovedLeague('espn', {});
+  const listPosts = async () =>
+    (await server.context.pool.query('SELECT id FROM posts WHERE league_id = $1', [league.id])).rows;
+  const expectedPosts = await listPosts();
+
+  await addEarlierSeasons();
+
+  expect(await listPosts()).toEqual(expectedPosts);
 });
 
 test('extends the history in several steps', async () => {
@@ -104,6 +116,7 @@ test('retries an earlier season that failed', async () => {
 test('removes the earlier seasons and their managers', async () => {
   const { addEarlierSeasons, commissioner, leaguePath, league } = await createMovedLeague('espn', {});
   await addEarlierSeasons();
+  await waitForValuation(server.context.pool);
 
   await commissioner.delete(`${leaguePath}/earlier-seasons`).expect(204);
 

@@ -2,18 +2,19 @@ import type { Context } from '../../context';
 import { decryptCredentials } from '../linking/credentials';
 import { markConnectionComplete, type Connection } from './connectionQueries';
 import { needsFetch } from './refetchPolicy';
-import { listStoredImports } from './seasonImportQueries';
+import { listStoredImports, markImportWaiting } from './seasonImportQueries';
 import { describeFailure, type ConnectionResult, type SeasonResult } from './syncOutcome';
 import { syncSeason } from './syncSeason';
 
 /** Syncs a connection's seasons concurrently, starting each one as soon as the platform lists it. */
 async function syncSeasons(context: Context, connection: Connection): Promise<ConnectionResult> {
+  const { leagueId, platform } = connection;
   const storedImports = await listStoredImports(context.pool, connection.id);
   const seasonResults: (SeasonResult | Promise<SeasonResult>)[] = [];
   let listingFailure: ConnectionResult['listingFailure'] = null;
 
   try {
-    const adapter = context.adapters[connection.platform];
+    const adapter = context.adapters[platform];
     const access = {
       credentials: decryptCredentials(context, connection.encryptedCredentials),
       signal: context.shutdownSignal,
@@ -21,15 +22,17 @@ async function syncSeasons(context: Context, connection: Connection): Promise<Co
       isInteractive: false,
     };
     for await (const season of adapter.listSeasons(access, connection.externalLeagueId, storedImports)) {
-      const { year } = season;
-      if (year >= connection.firstYear && year <= (connection.lastYear ?? year)) {
-        const stored = storedImports.find(storedImport => storedImport.year === year);
+      const { year, externalSeasonId } = season;
+      const stored = storedImports.find(storedImport => storedImport.year === year);
+      const isInRange = year >= connection.firstYear && year <= (connection.lastYear ?? year);
+      if (isInRange && needsFetch(stored)) {
+        const target = { leagueId, connectionId: connection.id, platform, year, externalSeasonId };
         const isCurrentSeason = connection.isPrimary && seasonResults.length === 0;
-        seasonResults.push(
-          needsFetch(stored)
-            ? syncSeason(context, { connection, season, stored, isCurrentSeason })
-            : { year, failure: null },
-        );
+        // Awaiting this here makes the downloads start in order, newest first.
+        await markImportWaiting(context.pool, target);
+        seasonResults.push(syncSeason(context, { target, season, stored, isCurrentSeason }));
+      } else if (isInRange) {
+        seasonResults.push({ year, failure: null });
       }
       if (year <= connection.firstYear) break;
     }

@@ -5,6 +5,7 @@ import { getSleeperLeagueId } from '../../../../test/fakes/sleeper/leagueRespons
 import { linkLeague, waitForSync } from '../../../../test/support/leagueActions';
 import { takeLeagueSnapshot } from '../../../../test/support/leagueSnapshot';
 import { setUpTestServer } from '../../../../test/support/setUpTestServer';
+import { waitForValuation } from '../../../../test/support/valuation';
 import { waitUntil } from '../../../../test/support/waitUntil';
 
 const server = await setUpTestServer();
@@ -121,6 +122,7 @@ test('keeps earlier seasons with the previous owner of a team', async () => {
 
 test('makes at most 15 requests when nothing is new', async () => {
   const { syncLeague } = await server.createLeague({ seasonCount: 5 });
+  await waitForValuation(server.context.pool);
   sleeper.resetBehavior();
 
   await syncLeague();

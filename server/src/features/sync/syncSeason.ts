@@ -6,11 +6,10 @@ import type { PlatformSeason } from '../../platforms/platformAdapter';
 import { createPlatformError } from '../../platforms/platformError';
 import { seasonDataSchema, type SeasonData } from '../../platforms/seasonData';
 import { importSeason, type ImportTarget } from '../importer/importSeason';
-import { updateCurrentSeasonDetails, type Connection } from './connectionQueries';
+import { updateCurrentSeasonDetails } from './connectionQueries';
 import {
   markImported,
   markImportFailed,
-  markImportWaiting,
   updateImportProgress,
   type StoredImport,
 } from './seasonImportQueries';
@@ -19,7 +18,7 @@ import { describeFailure, type SeasonResult } from './syncOutcome';
 const PROGRESS_INTERVAL_MS = 400;
 
 interface SeasonSync {
-  connection: Connection;
+  target: ImportTarget;
   season: PlatformSeason;
   stored: StoredImport | undefined;
   /** The newest season of the primary connection, which gives the league its name. */
@@ -28,8 +27,7 @@ interface SeasonSync {
 
 async function fetchSeasonData(
   { pool }: Context,
-  target: ImportTarget,
-  { season, stored }: SeasonSync,
+  { target, season, stored }: SeasonSync,
 ): Promise<SeasonData> {
   const fetchedData = await season.fetchData({
     storedState: stored && !stored.needsRefetch ? stored.seasonState : null,
@@ -45,22 +43,14 @@ async function fetchSeasonData(
   throw createPlatformError(target.platform, 'platform_malformed_response', z.prettifyError(result.error));
 }
 
-/** Fetches and imports one season, and records the outcome in `season_imports`. It never rejects. */
+/** Fetches and imports one waiting season, and records the outcome in `season_imports`. It never rejects. */
 export async function syncSeason(context: Context, seasonSync: SeasonSync): Promise<SeasonResult> {
   const { pool, clock } = context;
-  const { connection, season, stored } = seasonSync;
-  const { year, externalSeasonId } = season;
-  const target: ImportTarget = {
-    leagueId: connection.leagueId,
-    connectionId: connection.id,
-    platform: connection.platform,
-    year,
-    externalSeasonId,
-  };
+  const { target, stored } = seasonSync;
+  const { year } = target;
 
   try {
-    await markImportWaiting(pool, target);
-    const seasonData = await fetchSeasonData(context, target, seasonSync);
+    const seasonData = await fetchSeasonData(context, seasonSync);
     const contentHash = hash('sha256', JSON.stringify(seasonData));
     if (contentHash !== stored?.contentHash) await importSeason(pool, target, seasonData);
     if (seasonSync.isCurrentSeason) await updateCurrentSeasonDetails(pool, target, seasonData);

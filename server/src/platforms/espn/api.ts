@@ -14,8 +14,8 @@ export const ESPN_REQUEST_POLICY: RequestPolicy = {
   retryDelayMs: 500,
 };
 
-/** Lookups have their own budget, so that they do not wait behind an import. */
-export const ESPN_LOOKUP_BUDGET = { burstSize: 60, requestsPerMinute: 30 };
+/** Lookups have their own budget, so that they do not wait behind an import. An unknown id costs a request for each year. */
+export const ESPN_LOOKUP_BUDGET = { burstSize: 160, requestsPerMinute: 90 };
 
 /** Earlier seasons have another route, and no lineups or transactions. */
 export const FIRST_DETAILED_YEAR = 2018;

@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { FAULTS } from '../../../../test/fakes/fakeHttpServer';
 import { waitForSync } from '../../../../test/support/leagueActions';
+import { takeLeagueSnapshot } from '../../../../test/support/leagueSnapshot';
 import { addFakeLeague, linkFakeLeague } from '../../../../test/support/platformLeagues';
 import { setUpTestServer } from '../../../../test/support/setUpTestServer';
 import { waitUntil } from '../../../../test/support/waitUntil';
@@ -21,7 +22,10 @@ async function startStalledImport() {
   const user = await server.createUser();
   mfl.overrideResponses(/2024.*weeklyResults/, FAULTS.noResponse);
   const { id } = (await user.post('/leagues', { platform: 'mfl', externalLeagueId, seasonCount: 20 })).body;
-  await waitUntil('the oldest season has started', () => listRequests(/2024.*weeklyResults/).length > 0);
+  await waitUntil('two seasons are imported', async () => {
+    const { seasons } = (await user.get(`/leagues/${id}/imports`)).body;
+    return seasons.filter(season => season.state === 'imported').length === 2;
+  });
   return { user, leagueId: id };
 }
 
@@ -76,6 +80,16 @@ test('is redirected once in the sync of a season', async () => {
   await syncLeague();
 
   expect(listRequests(/^\/2026\/export/)).toHaveLength(1);
+});
+
+test('keeps the stored scoring when the request for the rules fails', async () => {
+  const { league, syncLeague } = await linkFakeLeague(server, 'mfl', { lastFinalWeek: 1 });
+  const snapshot = await takeLeagueSnapshot(server.context.pool, league.id);
+  mfl.overrideResponses(/TYPE=rules/, FAULTS.html);
+
+  await syncLeague();
+
+  expect(await takeLeagueSnapshot(server.context.pool, league.id)).toEqual(snapshot);
 });
 
 test('resumes after a restart without downloading a finished season again', async () => {

@@ -76,12 +76,12 @@ export async function downloadSeason(
     completedWeek: isPast
       ? LAST_WEEK
       : await download.trackOptional(api.fetchCompletedWeek(year), getLastWeekWithWinner(results)),
-    rules: await fetchOptionalList('rules', rulesSchema),
-    standings: await fetchOptionalList('leagueStandings', standingsSchema),
+    rules: await download.trackIfAvailable(fetchList('rules', rulesSchema), []),
+    standings: await download.trackIfAvailable(fetchList('leagueStandings', standingsSchema), []),
     transactions: await fetchOptionalList('transactions', transactionsSchema),
     draftUnits: await fetchOptionalList('draftResults', draftUnitsSchema),
     brackets: await download.trackOptional(fetchBrackets(), []),
     schedule: isPast ? [] : await fetchOptionalList('schedule', scheduleSchema),
-    rosters: isPast ? [] : await fetchOptionalList('rosters', rostersSchema),
+    rosters: isPast ? [] : await download.trackIfAvailable(fetchList('rosters', rostersSchema), []),
   };
 }
