@@ -3,6 +3,7 @@ import { clientIdSchema, idSchema } from './http';
 import { imageUrlSchema, type ImageSource } from './images';
 import type { ClientEvent, ServerEvent } from './socketEvents';
 import { createOptionalTextSchema } from './text';
+import type { Reaction, ReactionRequest } from './threads';
 import type { TradeSummary } from './trades';
 
 export const MAX_MESSAGE_LENGTH = 2000;
@@ -18,8 +19,9 @@ export interface Message {
   body: string;
   image: ImageSource | null;
   trade: TradeSummary | null;
+  reactions: Reaction[];
   sentAt: string;
-  /** A removed message has no body, image or trade. */
+  /** A removed message has no body, image, trade or reactions. */
   isRemoved: boolean;
 }
 
@@ -37,6 +39,10 @@ export interface ChatParticipant {
 
 export interface ReadReceipt extends ChatParticipant {
   sequence: number;
+}
+
+export interface MessageReactionChange extends ChatParticipant, ReactionRequest {
+  messageId: string;
 }
 
 const sequenceSchema = z.int32().positive();
@@ -62,6 +68,7 @@ export const CHAT_SEND: ClientEvent<MessageRequest, Message> = {
 };
 export const CHAT_MESSAGE: ServerEvent<Message> = { name: 'chat:message' };
 export const CHAT_REMOVAL: ServerEvent<Message> = { name: 'chat:removal' };
+export const CHAT_REACTION: ServerEvent<MessageReactionChange> = { name: 'chat:reaction' };
 
 // A member reports each of these, and the server relays it under the same name.
 export const CHAT_TYPING: ServerEvent<ChatParticipant> = { name: 'chat:typing' };

@@ -1,7 +1,6 @@
 import { subMinutes } from 'date-fns';
 import { connectToChat } from '../../test/support/chatActions';
 import { uploadImage } from '../../test/support/imageActions';
-import { waitUntil } from '../../test/support/waitUntil';
 import type { DemoLeagues } from './demoLeagues';
 import { drawPlayDiagram } from './playDiagram';
 
@@ -31,6 +30,9 @@ const DYNASTY_SCRIPT: ScriptLine[] = [
   [6, 4, 'Bold words from someone who started a kicker on a bye'],
 ];
 
+/** By a message's first word. The members after its sender react in turn. */
+const REACTIONS = { Ran: ['🔥', '😂', '😂'], Benched: ['😂', '😂', '😂', '🗑️'], Bold: ['🔥', '🔥'] };
+
 const REDRAFT_SCRIPT: ScriptLine[] = [
   [14_400, 0, 'Are we running it back next season?'],
   [14_390, 1, 'Only if the trophy comes back from Accounting.'],
@@ -43,23 +45,26 @@ async function createAttachment(
   const sender = members[memberIndex];
   if (attachment === 'photo') return { imageUrl: await uploadImage(sender, leaguePath, drawPlayDiagram()) };
   if (!attachment) return {};
-  const trade = await waitUntil(
-    'a trade is graded',
-    async () => (await sender.get(`${leaguePath}/trades`)).body.items[0],
+  const { items: trades } = (await sender.get(`${leaguePath}/trades`)).body;
+  const lopsidedTrade = trades.find(
+    ({ sides }) => sides.length === 2 && sides.some(side => side.grade === 'F'),
   );
-  return { tradeId: trade.id };
+  return { tradeId: (lopsidedTrade ?? trades[0]).id };
 }
 
 async function playScript({ context }: DemoLeagues['server'], demoLeague: DemoLeague, script: ScriptLine[]) {
-  const chats = await Promise.all(
-    demoLeague.members.map(member => connectToChat(member, demoLeague.league.id)),
-  );
+  const { league, leaguePath, members } = demoLeague;
+  const chats = await Promise.all(members.map(member => connectToChat(member, league.id)));
 
   for (const line of script) {
     const [minutesAgo, memberIndex, body] = line;
     const message = await chats[memberIndex].sendMessage(body, await createAttachment(demoLeague, line));
     if (message.error) throw new Error(`The demo message "${body}" was refused: ${message.error.message}`);
     await chats[memberIndex].reportRead(message.sequence);
+    for (const [index, emoji] of (REACTIONS[body.split(' ')[0]] ?? []).entries()) {
+      const reactor = members[(memberIndex + index + 1) % members.length];
+      await reactor.put(`${leaguePath}/messages/${message.id}/reaction`, { emoji }).expect(204);
+    }
     // The API has no way to backdate a message.
     const sentAt = subMinutes(context.clock.getNow(), minutesAgo);
     await context.pool.query('UPDATE messages SET sent_at = $2 WHERE id = $1', [message.id, sentAt]);

@@ -28,3 +28,11 @@ CREATE TABLE chat_reads (
   PRIMARY KEY (league_id, user_id),
   FOREIGN KEY (league_id, user_id) REFERENCES memberships ON DELETE CASCADE
 );
+
+CREATE TABLE message_reactions (
+  message_id uuid NOT NULL REFERENCES messages ON DELETE CASCADE,
+  user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  emoji text NOT NULL,
+  PRIMARY KEY (message_id, user_id)
+);
+CREATE INDEX ON message_reactions (user_id);

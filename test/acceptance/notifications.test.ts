@@ -53,7 +53,8 @@ test.each([
     subject: { type: 'chat' },
     title: `About ${category}`,
   }));
-  await Promise.all([sendNotices(notices), app.pressControl('Notifications, 3 unread')]);
+  await sendNotices(notices);
+  await app.pressControl('Notifications, 3 unread');
 
   expect(await app.findAllByText(/^About /)).toHaveLength(3);
   expect(app.queryByText(`About ${disabledCategory}`)).toBeNull();
@@ -75,10 +76,8 @@ test('a message notification opens the chat', async () => {
   const { app, league, commissioner } = await launchAsMember();
   await app.pressControl('Notifications');
 
-  await Promise.all([
-    runScenario('sendMessage', commissioner, league.id, 'Dues are due'),
-    app.pressControl('Fourth & Long sent a message'),
-  ]);
+  await runScenario('sendMessage', commissioner, league.id, 'Dues are due');
+  await app.pressControl('Fourth & Long sent a message');
 
   expect(await app.findByTestId('message-row')).toHaveTextContent(/Dues are due/);
 });
@@ -87,10 +86,8 @@ test('a post notification opens the post', async () => {
   const { app, league, commissioner } = await launchAsMember();
   await app.pressControl('Notifications');
 
-  await Promise.all([
-    runScenario('createPost', commissioner, league.id, 'New rule'),
-    app.pressControl('Fourth & Long'),
-  ]);
+  await runScenario('createPost', commissioner, league.id, 'New rule');
+  await app.pressControl('Fourth & Long');
 
   expect(await app.findByRole('heading', { name: 'Post' })).toBeOnTheScreen();
   expect(await app.findByText('New rule')).toBeOnTheScreen();
@@ -101,10 +98,8 @@ test('a trade notification opens the trade', async () => {
   const { id } = await runScenario('getNewestTrade', member, league.id);
   await app.pressControl('Notifications');
 
-  await Promise.all([
-    sendNotices([{ category: 'trades', subject: { type: 'trade', id }, title: 'New trade' }]),
-    app.pressControl('New trade'),
-  ]);
+  await sendNotices([{ category: 'trades', subject: { type: 'trade', id }, title: 'New trade' }]);
+  await app.pressControl('New trade');
 
   expect(await app.findByRole('button', { name: 'Share to chat' })).toBeOnTheScreen();
 });
@@ -113,20 +108,16 @@ test("a pick reminder opens Pick'em", async () => {
   const { app, sendNotices } = await launchAsMember();
   await app.pressControl('Notifications');
 
-  await Promise.all([
-    sendNotices([{ category: 'picksReminder', subject: { type: 'pickem' }, title: 'Picks lock soon' }]),
-    app.pressControl('Picks lock soon'),
-  ]);
+  await sendNotices([{ category: 'picksReminder', subject: { type: 'pickem' }, title: 'Picks lock soon' }]);
+  await app.pressControl('Picks lock soon');
 
   expect(await app.findByRole('tab', { name: "Pick'em" })).toBeSelected();
 });
 
 test('"Mark all as read" clears the bell', async () => {
   const { app, sendNotices } = await launchAsMember();
-  await Promise.all([
-    sendNotices([{ category: 'chat', subject: { type: 'chat' }, title: 'Unread' }]),
-    app.pressControl('Notifications, 1 unread'),
-  ]);
+  await sendNotices([{ category: 'chat', subject: { type: 'chat' }, title: 'Unread' }]);
+  await app.pressControl('Notifications, 1 unread');
 
   await app.pressControl('Mark all as read');
   await app.pressControl('Back');

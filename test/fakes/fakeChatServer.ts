@@ -16,6 +16,7 @@ export function createMessage(message: Partial<Message> & Pick<Message, 'sequenc
     body: `Message ${message.sequence}`,
     image: null,
     trade: null,
+    reactions: [],
     sentAt: '2026-11-18T17:00:00.000Z',
     isRemoved: false,
     ...message,

@@ -73,10 +73,24 @@ export async function captureStates({ openApp, captureScreen, member }: SceneCon
   await openLeagueTab(emptyPage, 'Chat');
   await captureScreen(emptyPage, 'empty');
 
+  const errorPage = await openApp(member);
+  await errorPage.route('**/messages', route => route.fulfill({ status: 500 }));
+  await openLeagueTab(errorPage, 'Chat');
+  await waitForText(errorPage, "This didn't load");
+  await captureScreen(errorPage, 'error');
+
   const loadingPage = await openApp(member);
   await loadingPage.route('**/messages', () => {});
   await openLeagueTab(loadingPage, 'Chat');
   await captureScreen(loadingPage, 'loading');
   await loadingPage.context().setOffline(true);
   await captureScreen(loadingPage, 'offline-not-cached');
+}
+
+export async function captureTradeSharing({ openApp, captureScreen, member }: SceneContext) {
+  const page = await openApp(member);
+  await openLeagueTab(page, 'Chat');
+  await pressControl(page, 'Trade ·');
+  await pressControl(page, 'Share to chat');
+  await captureScreen(page, 'share-trade');
 }

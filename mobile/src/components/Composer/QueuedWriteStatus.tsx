@@ -25,6 +25,10 @@ export function QueuedWriteStatus({ write, align = 'start', onEdit }: QueuedWrit
   const { clientId, refusal } = write;
   const rowClass = clsx('flex-row items-center gap-1.5', align === 'end' ? 'justify-end' : 'justify-start');
 
+  const discardButton = (
+    <Button size="small" variant="plain" label="Discard" onPress={() => dispatch(discardWrite(clientId))} />
+  );
+
   if (!refusal) {
     return (
       <View className={rowClass}>
@@ -32,6 +36,8 @@ export function QueuedWriteStatus({ write, align = 'start', onEdit }: QueuedWrit
         <AppText variant="caption" color="foregroundSecondary">
           {isOffline ? 'Not sent yet' : 'Sending'}
         </AppText>
+        {/* On a weak connection, an upload can hold back the league's later writes for long. */}
+        {isOffline && write.image ? discardButton : null}
       </View>
     );
   }
@@ -52,12 +58,7 @@ export function QueuedWriteStatus({ write, align = 'start', onEdit }: QueuedWrit
           onPress={() => dispatch(retryWrite(clientId))}
         />
         {onEdit && <Button size="small" variant="secondary" label="Edit" onPress={onEdit} />}
-        <Button
-          size="small"
-          variant="plain"
-          label="Discard"
-          onPress={() => dispatch(discardWrite(clientId))}
-        />
+        {discardButton}
       </View>
     </View>
   );

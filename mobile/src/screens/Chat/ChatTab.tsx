@@ -17,6 +17,7 @@ export function ChatTab({ league }: { league: League }): ReactElement {
   const dispatch = useAppDispatch();
   const isOffline = useAppSelector(selectIsOffline);
   const query = useListMessagesInfiniteQuery({ leagueId });
+  const showsError = query.isError && !query.currentData && !isOffline;
   useEffect(() => () => dispatch(dropOlderPages(leagueId)), [dispatch, leagueId]);
 
   function loadOlderMessages(): void {
@@ -50,7 +51,7 @@ export function ChatTab({ league }: { league: League }): ReactElement {
         )}
       </View>
       <TypingIndicator league={league} />
-      <ChatComposer leagueId={leagueId} />
+      {!showsError && <ChatComposer leagueId={leagueId} />}
     </>
   );
 }

@@ -7,10 +7,10 @@ import { Photo } from '../../components/Image/Photo';
 import { AppText } from '../../components/Text/AppText';
 import { Icon } from '../../components/Text/Icon';
 import { LinkedText } from '../../components/Text/LinkedText';
+import { LONG_PRESS_DELAY_MS } from '../../components/Thread/ReactionChips';
 import type { ColorToken } from '../../theme/colors';
 import { SharedTradeCard } from './SharedTradeCard';
 
-const LONG_PRESS_DELAY_MS = 250;
 const ACCESSIBILITY_ACTIONS = [{ name: 'openMenu', label: 'Message options' }];
 
 const TONES = {

@@ -10,8 +10,10 @@ import { useContentMenu } from '../../components/Moderation/useContentMenu';
 import type { ChatRow } from './chatRows';
 import { ChatRowView } from './ChatRowView';
 import { EmptyChat } from './EmptyChat';
+import { MessageReactionPicker } from './MessageReactions';
 import { useChatRows } from './useChatRows';
 import { useReadReporting } from './useReadReporting';
+import { useUnreadMessages } from './useUnreadMessages';
 
 /** Within this fraction of its height from the end, the list follows new messages. */
 const END_THRESHOLD = 0.3;
@@ -32,15 +34,19 @@ interface MessageListProps {
 export function MessageList({ league, pages, header, onStartReached }: MessageListProps): ReactElement {
   const list = useRef<FlashListRef<ChatRow>>(null);
   const [isAtEnd, setIsAtEnd] = useState(true);
-  const { openMenu, menu } = useContentMenu(league);
+  const { openMenu, menu } = useContentMenu(league, ({ id }, closeMenu) => {
+    const message = pages?.flatMap(page => page.items).find(item => item.id === id);
+    return message && <MessageReactionPicker league={league} message={message} onPick={closeMenu} />;
+  });
   const rows = useChatRows(league.id, pages);
+  const unreadCount = useUnreadMessages(league.id).length;
   useReadReporting(league.id, pages?.[0]?.items[0]?.sequence ?? 0, isAtEnd);
 
   // The user's own message comes into view, however far up they have scrolled.
   const lastRow = rows.at(-1);
   const pendingRowKey = lastRow?.type === 'queued' && !lastRow.write.refusal ? lastRow.key : null;
   useEffect(() => {
-    if (pendingRowKey) list.current?.scrollToEnd();
+    if (pendingRowKey) list.current?.scrollToEnd({ animated: false });
   }, [pendingRowKey]);
 
   return (
@@ -65,10 +71,14 @@ export function MessageList({ league, pages, header, onStartReached }: MessageLi
         />
       )}
       {!isAtEnd && (
-        <View className="absolute bottom-1 right-4">
+        <View
+          pointerEvents="box-none"
+          className="absolute inset-x-0 bottom-0 items-end border-b border-outline px-4 pb-2"
+        >
           <IconButton
             icon={ArrowDown}
             label="Go to the newest message"
+            badgeCount={unreadCount}
             onPress={() => list.current?.scrollToEnd()}
           />
         </View>

@@ -11,6 +11,7 @@ import { useLeagueLinks } from '../../navigation/useLeagueLinks';
 import { useServices } from '../../services/servicesContext';
 import { getMemberIdentity, type MemberIdentity } from '../../utils/members';
 import { MessageContent } from './MessageContent';
+import { MessageReactionChips } from './MessageReactions';
 
 function SenderAvatar({ leagueId, sender }: { leagueId: string; sender: MemberIdentity }): ReactElement {
   const { openManager } = useLeagueLinks(leagueId);
@@ -77,6 +78,9 @@ export function MessageRow({
           <MessageContent content={message} tone={isOwn ? 'own' : 'other'} onLongPress={handleLongPress} />
         </View>
       </View>
+      {message.reactions.length > 0 && (
+        <MessageReactionChips league={league} message={message} isOwn={isOwn} />
+      )}
     </View>
   );
 }

@@ -15,6 +15,7 @@ function createMessages(...lines: [senderId: string, minutesAfterNoon: number][]
 function buildRows(messages: Message[], content = {}) {
   return buildChatRows({
     messages,
+    hasOlderMessages: false,
     queuedMessages: [],
     viewerId: 'viewer',
     firstUnreadSequence: null,
@@ -68,4 +69,11 @@ test('a new message changes no earlier message row', () => {
       expect(listMessageRows(messages).slice(0, -1)).toEqual(listMessageRows(messages.slice(0, -1)));
     }),
   );
+});
+
+test('an older page removes no row, so that the scroll position keeps its anchor', () => {
+  const messages = createMessages(['dana', 0], ['dana', 1]);
+  const keysBefore = buildRows(messages.slice(1), { hasOlderMessages: true }).map(row => row.key);
+
+  expect(buildRows(messages).map(row => row.key)).toEqual(expect.arrayContaining(keysBefore));
 });

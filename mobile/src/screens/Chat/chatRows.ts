@@ -21,6 +21,7 @@ export type ChatRow = { key: string } & (
 interface ChatContent {
   /** Oldest first. */
   messages: Message[];
+  hasOlderMessages: boolean;
   queuedMessages: QueuedMessage[];
   viewerId: string;
   firstUnreadSequence: number | null;
@@ -35,6 +36,7 @@ function continuesGroup(previous: Message, message: Message): boolean {
 
 export function buildChatRows({
   messages,
+  hasOlderMessages,
   queuedMessages,
   viewerId,
   firstUnreadSequence,
@@ -46,9 +48,10 @@ export function buildChatRows({
   messages.forEach((message, index) => {
     const { id, sequence, sentAt } = message;
     const previous = messages[index - 1];
-    const startsDay = !previous || !isSameDay(previous.sentAt, sentAt);
+    // The list anchors its scroll position to the first row, so that row must still exist after an older page loads.
+    const startsDay = previous ? !isSameDay(previous.sentAt, sentAt) : !hasOlderMessages;
     const startsUnread = sequence === firstUnreadSequence;
-    const startsGroup = startsDay || startsUnread || !continuesGroup(previous, message);
+    const startsGroup = !previous || startsDay || startsUnread || !continuesGroup(previous, message);
 
     if (startsDay) rows.push({ type: 'day', key: `day:${id}`, time: sentAt });
     if (startsUnread) rows.push({ type: 'unread', key: 'unread' });

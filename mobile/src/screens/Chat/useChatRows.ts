@@ -2,11 +2,11 @@ import type { Message } from '@rafters/contracts/chat';
 import type { Page } from '@rafters/contracts/http';
 import { minBy } from 'es-toolkit';
 import { useMemo, useState } from 'react';
-import { useCachedChatStatus } from '../../store/api/chatApi';
 import { useBlockedUserIds } from '../../store/api/moderationApi';
 import { MESSAGE_SENDER } from '../../store/queue/chatSenders';
 import { useQueuedWrites } from '../../store/queue/queue';
 import { buildChatRows, type ChatRow } from './chatRows';
+import { useUnreadMessages } from './useUnreadMessages';
 import { useViewerId } from './useViewerId';
 
 /** Returns the rows for the loaded `pages` and the queued messages, without those of blocked members. */
@@ -14,7 +14,7 @@ export function useChatRows(leagueId: string, pages: Page<Message>[] | undefined
   const viewerId = useViewerId();
   const blockedUserIds = useBlockedUserIds();
   const queuedMessages = useQueuedWrites(MESSAGE_SENDER, leagueId);
-  const unreadMessages = useCachedChatStatus(leagueId)?.unreadMessages ?? [];
+  const unreadMessages = useUnreadMessages(leagueId);
   // Fixed when the chat opens, so that the divider stays after its messages are marked as read.
   const [firstUnreadSequence] = useState(
     () => minBy(unreadMessages, message => message.sequence)?.sequence ?? null,
@@ -25,6 +25,7 @@ export function useChatRows(leagueId: string, pages: Page<Message>[] | undefined
       .flatMap(page => page.items)
       .filter(message => !blockedUserIds.has(message.senderId))
       .reverse();
-    return buildChatRows({ messages, queuedMessages, viewerId, firstUnreadSequence });
+    const hasOlderMessages = Boolean(pages?.at(-1)?.nextCursor);
+    return buildChatRows({ messages, hasOlderMessages, queuedMessages, viewerId, firstUnreadSequence });
   }, [pages, blockedUserIds, queuedMessages, viewerId, firstUnreadSequence]);
 }

@@ -1,4 +1,4 @@
-import type { ChatStatus, Message } from '@rafters/contracts/chat';
+import type { ChatStatus, Message, MessageReactionChange } from '@rafters/contracts/chat';
 import type { Page } from '@rafters/contracts/http';
 import { api, type LeagueArguments } from './api';
 
@@ -24,6 +24,13 @@ export const chatApi = api.enhanceEndpoints({ addTagTypes: ['Chat'] }).injectEnd
       }),
       providesTags: getChatTags,
     }),
+    setMessageReaction: build.mutation<void, Omit<MessageReactionChange, 'userId'>>({
+      query: ({ leagueId, messageId, ...body }) => ({
+        url: `/leagues/${leagueId}/messages/${messageId}/reaction`,
+        method: 'PUT',
+        body,
+      }),
+    }),
     getChatStatus: build.query<ChatStatus, LeagueArguments>({
       query: ({ leagueId }) => ({ url: `/leagues/${leagueId}/chat-status` }),
       providesTags: getChatTags,
@@ -31,7 +38,7 @@ export const chatApi = api.enhanceEndpoints({ addTagTypes: ['Chat'] }).injectEnd
   }),
 });
 
-export const { useListMessagesInfiniteQuery, useGetChatStatusQuery } = chatApi;
+export const { useListMessagesInfiniteQuery } = chatApi;
 
 /** Returns the status that the tab's badge has loaded, without a request. */
 export function useCachedChatStatus(leagueId: string): ChatStatus | undefined {

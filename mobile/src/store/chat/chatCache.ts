@@ -1,8 +1,9 @@
-import type { ChatStatus, Message, ReadReceipt } from '@rafters/contracts/chat';
+import type { ChatStatus, Message, MessageReactionChange, ReadReceipt } from '@rafters/contracts/chat';
 import { chatApi } from '../api/chatApi';
 import { applyLiveUpdate } from '../realtime/applyLiveUpdate';
+import { selectIsOffline } from '../slices/networkSlice';
 import type { AppThunk } from '../types';
-import { mergeMessage, mergeReadReceipt, mergeUnreadMessage } from './chatMerging';
+import { mergeMessage, mergeReaction, mergeReadReceipt, mergeUnreadMessage } from './chatMerging';
 
 const { updateQueryData, invalidateTags } = chatApi.util;
 
@@ -46,15 +47,23 @@ export function receiveMessage(message: Message): AppThunk {
   };
 }
 
+export function receiveReaction(change: MessageReactionChange): AppThunk {
+  const { leagueId } = change;
+  return applyLiveUpdate(
+    updateQueryData('listMessages', { leagueId }, ({ pages }) => mergeReaction(pages, change)),
+  );
+}
+
 export function receiveReadReceipt(receipt: ReadReceipt): AppThunk {
   return updateChatStatus(receipt.leagueId, (status, viewerId) =>
     mergeReadReceipt(status, receipt, viewerId),
   );
 }
 
-/** A refetch requests every cached page, so only the newest one is kept when the chat closes. */
+/** A refetch requests every cached page, so only the newest one is kept. Offline, all of them stay readable. */
 export function dropOlderPages(leagueId: string): AppThunk {
-  return dispatch => {
+  return (dispatch, getState) => {
+    if (selectIsOffline(getState())) return;
     dispatch(
       updateQueryData('listMessages', { leagueId }, ({ pages, pageParams }) => {
         pages.splice(1);

@@ -1,4 +1,5 @@
-import type { ChatStatus, Message, ReadReceipt } from '@rafters/contracts/chat';
+import type { ChatStatus, Message, MessageReactionChange, ReadReceipt } from '@rafters/contracts/chat';
+import { replaceUserEntry } from '@rafters/contracts/feedChanges';
 import type { Page } from '@rafters/contracts/http';
 
 // These functions change their first argument, an Immer draft. Events can be repeated or arrive out of order.
@@ -14,6 +15,14 @@ export function mergeMessage(pages: Page<Message>[], message: Message): void {
   const index = page.items.filter(item => item.sequence > message.sequence).length;
   if (page.items[index]?.id !== message.id) page.items.splice(index, 0, message);
   else if (message.isRemoved) page.items[index] = message;
+}
+
+export function mergeReaction(
+  pages: Page<Message>[],
+  { messageId, userId, emoji }: MessageReactionChange,
+): void {
+  const message = pages.flatMap(page => page.items).find(item => item.id === messageId && !item.isRemoved);
+  if (message) message.reactions = replaceUserEntry(message.reactions, userId, emoji && { userId, emoji });
 }
 
 export function mergeUnreadMessage(

@@ -3,7 +3,7 @@ import { toApiFailure, type ApiFailure } from '../../services/apiFailure';
 import type { Unsubscribe } from '../../services/deviceServices';
 import { refusalChanged, writeRemoved, type QueuedWrite } from '../slices/queueSlice';
 import type { AppThunk, RootState } from '../types';
-import { changeQueue, persistQueue, type WriteSender } from './queue';
+import { changeQueue, persistQueue } from './queue';
 import { WRITE_SENDERS } from './writeSenders';
 
 const MIN_RETRY_DELAY_MS = 1000;
@@ -30,14 +30,11 @@ function selectSendableWrites({ session, network, queue }: RootState): QueuedWri
 }
 
 /** Resolves with the failure if `write` has to be sent again, and with null if it was accepted or refused. */
-function deliverWrite(
-  write: QueuedWrite,
-  senders: WriteSender<unknown>[],
-): AppThunk<Promise<ApiFailure | null>> {
+function deliverWrite(write: QueuedWrite): AppThunk<Promise<ApiFailure | null>> {
   return async dispatch => {
     const { clientId, kind } = write;
     try {
-      const sender = senders.find(candidate => candidate.kind === kind);
+      const sender = WRITE_SENDERS.find(candidate => candidate.kind === kind);
       if (!sender) throw new Error(`No WriteSender has the kind "${kind}"`);
       await dispatch(persistQueue());
       await dispatch(sender.sendWrite(write));
@@ -54,7 +51,7 @@ function deliverWrite(
 }
 
 /** Sends queued writes whenever it is possible, in order within each league. Returns the function that stops it. */
-export function startQueueSending(senders = WRITE_SENDERS): AppThunk<Unsubscribe> {
+export function startQueueSending(): AppThunk<Unsubscribe> {
   return (dispatch, getState, { socket, watchState }) => {
     const sendingLeagueIds = new Set<string>();
     const retriesByLeagueId = new Map<string, ScheduledRetry>();
@@ -73,7 +70,7 @@ export function startQueueSending(senders = WRITE_SENDERS): AppThunk<Unsubscribe
       if (!write) return;
 
       sendingLeagueIds.add(leagueId);
-      const failure = await dispatch(deliverWrite(write, senders));
+      const failure = await dispatch(deliverWrite(write));
       sendingLeagueIds.delete(leagueId);
       if (!failure || isStopped) return sendLeagueWrites(leagueId);
 

@@ -5,7 +5,7 @@ import { parseStoredJson } from '../../services/storedJson';
 import type { QueuedWrite } from '../slices/queueSlice';
 
 /** Android cannot read a stored value above 2 MB, so an image's `data:` URL is stored in chunks of this length. */
-export const IMAGE_CHUNK_LENGTH = 500_000;
+const IMAGE_CHUNK_LENGTH = 500_000;
 
 // The queue holds what users wrote. A change to this format, or to a payload's, needs a tested migration.
 const storedWriteSchema = z.object({

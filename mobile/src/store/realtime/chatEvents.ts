@@ -1,6 +1,6 @@
-import { CHAT_MESSAGE, CHAT_READ, CHAT_REMOVAL, CHAT_TYPING } from '@rafters/contracts/chat';
+import { CHAT_MESSAGE, CHAT_REACTION, CHAT_READ, CHAT_REMOVAL, CHAT_TYPING } from '@rafters/contracts/chat';
 import { chatApi } from '../api/chatApi';
-import { receiveMessage, receiveReadReceipt } from '../chat/chatCache';
+import { receiveMessage, receiveReaction, receiveReadReceipt } from '../chat/chatCache';
 import { TYPING_REPORT_INTERVAL_MS } from '../chat/chatReports';
 import { typingStarted, typingStopped } from '../slices/typingSlice';
 import type { AppThunk } from '../types';
@@ -16,6 +16,7 @@ export function subscribeToChatEvents(): AppThunk {
       dispatch(receiveMessage(message));
     });
     socket.subscribeToEvent(CHAT_REMOVAL, message => dispatch(receiveMessage(message)));
+    socket.subscribeToEvent(CHAT_REACTION, change => dispatch(receiveReaction(change)));
     socket.subscribeToEvent(CHAT_READ, receipt => dispatch(receiveReadReceipt(receipt)));
     socket.subscribeToEvent(CHAT_TYPING, typist => {
       const timerKey = `${typist.leagueId}:${typist.userId}`;

@@ -26,6 +26,7 @@ describe.each(outsiders)('$role', ({ user, chat, expectedStatus }) => {
     await user.get(`${leaguePath}/messages`).expect(expectedStatus);
     await user.get(`${leaguePath}/chat-status`).expect(expectedStatus);
     await user.post(`${leaguePath}/images`).expect(expectedStatus);
+    await user.put(`${leaguePath}/messages/${message.id}/reaction`, { emoji: '👍' }).expect(expectedStatus);
     await user.delete(`${leaguePath}/messages/${message.id}`).expect(expectedStatus);
   });
 

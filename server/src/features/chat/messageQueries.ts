@@ -19,6 +19,8 @@ const SELECT_MESSAGES = `
   SELECT messages.id, messages.league_id, sequence, sender_id, client_id, body, sent_at,
     (SELECT summary FROM image_summaries WHERE image_id = messages.image_id) AS image,
     (SELECT summary FROM trades WHERE id = messages.trade_id) AS trade,
+    (SELECT coalesce(json_agg(json_build_object('userId', user_id, 'emoji', emoji) ORDER BY user_id), '[]')
+     FROM message_reactions WHERE message_id = messages.id AND deleted_at IS NULL) AS reactions,
     deleted_at IS NOT NULL AS is_removed
   FROM messages`;
 

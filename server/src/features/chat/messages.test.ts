@@ -97,9 +97,9 @@ test.each([
 
 test('a send above the write limit says when to retry', async () => {
   const chat = await createChat();
-  await Promise.all(
+  await Promise.allSettled(
     range(WRITE_LIMIT.maxCount).map(() =>
-      server.context.rateLimiter.countAttempt(WRITE_LIMIT, chat.member.id).catch(() => {}),
+      server.context.rateLimiter.countAttempt(WRITE_LIMIT, chat.member.id),
     ),
   );
 
@@ -180,4 +180,43 @@ test("a commissioner cannot remove another league's message", async () => {
   const message = await memberChat.sendMessage('Ours');
 
   await otherLeague.commissioner.delete(`${otherLeague.messagesPath}/${message.id}`).expect(404);
+});
+
+test('a member has one reaction to a message, which they can replace and remove', async () => {
+  const { id, clientId } = await memberChat.sendMessage('React to this');
+  const reactionPath = `${messagesPath}/${id}/reaction`;
+
+  for (const emoji of ['👍', '🔥']) await member.put(reactionPath, { emoji }).expect(204);
+  for (const emoji of ['😂', null]) await commissioner.put(reactionPath, { emoji }).expect(204);
+
+  expect(await findListedMessages(clientId)).toMatchObject([
+    { reactions: [{ userId: member.id, emoji: '🔥' }] },
+  ]);
+});
+
+test('a reaction is broadcast', async () => {
+  const { id: messageId } = await memberChat.sendMessage('React to this');
+  const changes = collectEvents(commissionerChat.socket, 'chat:reaction');
+
+  await member.put(`${messagesPath}/${messageId}/reaction`, { emoji: '🔥' });
+
+  await expect
+    .poll(() => changes)
+    .toContainEqual({ leagueId: league.id, messageId, userId: member.id, emoji: '🔥' });
+});
+
+test('a removed message loses its reactions and takes no new one', async () => {
+  const { id, clientId } = await memberChat.sendMessage('Regrettable');
+  await commissioner.put(`${messagesPath}/${id}/reaction`, { emoji: '😮' }).expect(204);
+
+  await member.delete(`${messagesPath}/${id}`);
+
+  await member.put(`${messagesPath}/${id}/reaction`, { emoji: '👍' }).expect(409);
+  expect(await findListedMessages(clientId)).toMatchObject([{ reactions: [] }]);
+});
+
+test("another league's message takes no reaction", async () => {
+  const { id } = await memberChat.sendMessage('Ours');
+
+  await otherLeague.member.put(`${otherLeague.messagesPath}/${id}/reaction`, { emoji: '👍' }).expect(404);
 });

@@ -1,15 +1,17 @@
 import {
   CHAT_MESSAGE,
+  CHAT_REACTION,
   CHAT_REMOVAL,
   MESSAGE_PAGE_SIZE,
   type Message,
+  type MessageReactionChange,
   type MessageRequest,
 } from '@rafters/contracts/chat';
 import type { Page } from '@rafters/contracts/http';
 import type { Context } from '../../context';
 import { isConstraintViolation } from '../../database/query';
 import { runInTransaction } from '../../database/transaction';
-import { requireFound } from '../../http/apiError';
+import { ApiError, requireFound } from '../../http/apiError';
 import { attachImage } from '../images/images';
 import { signImage } from '../images/imageUrls';
 import { eraseImage } from '../images/queries';
@@ -25,6 +27,7 @@ import {
   listMessages,
   type StoredMessage,
 } from './messageQueries';
+import { saveReaction } from './reactionQueries';
 
 function toMessage(context: Context, message: StoredMessage): Message {
   return { ...message, image: signImage(context, message.image) };
@@ -91,7 +94,18 @@ export async function removeMessage(
     await eraseImage(transaction, message.image?.id ?? null);
     await eraseMessageContent(transaction, message, clock.getNow());
   });
-  const removedMessage = { ...message, body: '', image: null, trade: null, isRemoved: true };
+  const removedMessage = { ...message, body: '', image: null, trade: null, reactions: [], isRemoved: true };
   realtime.emitToLeague(access.leagueId, CHAT_REMOVAL, removedMessage);
   await eraseMessageNotifications(context, removedMessage);
+}
+
+/** Replaces the user's reaction to a message, or removes it if `emoji` is null. */
+export async function reactToMessage(
+  { pool, realtime }: Context,
+  change: MessageReactionChange,
+): Promise<void> {
+  const message = requireFound(await findMessage(pool, change.leagueId, change.messageId), 'message');
+  if (message.isRemoved) throw new ApiError(409, 'content_removed', 'That message was removed.');
+  await saveReaction(pool, change);
+  realtime.emitToLeague(change.leagueId, CHAT_REACTION, change);
 }
