@@ -37,5 +37,7 @@ export interface BlockedUser {
   userId: string;
   displayName: string | null;
   avatarUrl: string | null;
+  /** Their team in the newest league that both users are in, if any. */
+  teamName: string | null;
   blockedAt: string;
 }

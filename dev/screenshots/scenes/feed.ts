@@ -97,3 +97,21 @@ export async function captureQueryStates({ openApp, captureScreen, member }: Sce
   await waitForText(page, 'Try again');
   await captureScreen(page, 'error');
 }
+
+export async function captureLongNames({ openApp, captureScreen, commissioner }: SceneContext) {
+  const page = await openApp(commissioner);
+  await page.route('**/leagues/**', async route => {
+    const response = await route.fetch();
+    const body = (await response.text()).replace(
+      /Red Zone Royals|Two Minute Drill/g,
+      '🏈 The Unbelievably Long Team Name FC 🏆',
+    );
+    await route.fulfill({ response, body });
+  });
+  await openLeagueTab(page, 'Feed');
+  await waitForText(page, 'Top score');
+  await captureScreen(page, 'long-names');
+  await pressControl(page, 'Week 10 results');
+  await waitForText(page, 'Stat corrections');
+  await captureScreen(page, 'long-names-thread');
+}

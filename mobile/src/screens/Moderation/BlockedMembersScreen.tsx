@@ -16,9 +16,10 @@ import { AppText } from '../../components/Text/AppText';
 import { TimeAgo } from '../../components/Thread/TimeAgo';
 import { useListBlockedUsersQuery, useUnblockUserMutation } from '../../store/api/moderationApi';
 import { useResultToast } from '../../store/useResultToast';
+import { joinDetails } from '../../utils/formatText';
 
 function BlockedUserRow({
-  user: { userId, displayName, avatarUrl, blockedAt },
+  user: { userId, displayName, avatarUrl, teamName, blockedAt },
 }: {
   user: BlockedUser;
 }): ReactElement {
@@ -30,7 +31,7 @@ function BlockedUserRow({
     <Row>
       <Avatar subject={{ name, avatarUrl }} />
       <RowText
-        title={name}
+        title={joinDetails(name, teamName)}
         subtitle={
           <>
             Blocked <TimeAgo time={blockedAt} />

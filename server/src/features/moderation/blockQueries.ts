@@ -5,7 +5,13 @@ import { executeStatement, queryColumn, queryRows, type Database } from '../../d
 export function listBlockedUsers(database: Database, blockerId: string): Promise<BlockedUser[]> {
   return queryRows(
     database,
-    `SELECT users.id AS user_id, display_name, avatar_url, user_blocks.created_at AS blocked_at
+    `SELECT users.id AS user_id, display_name, avatar_url, user_blocks.created_at AS blocked_at,
+       (SELECT team_name
+        FROM memberships AS blocked
+        JOIN memberships AS blocker USING (league_id)
+        JOIN managers ON managers.id = blocked.manager_id
+        WHERE blocked.user_id = users.id AND blocker.user_id = $1
+        ORDER BY blocked.joined_at DESC LIMIT 1)
      FROM user_blocks JOIN users ON users.id = blocked_id
      WHERE blocker_id = $1 ORDER BY blocked_at DESC, user_id`,
     [blockerId],

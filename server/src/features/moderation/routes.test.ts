@@ -112,6 +112,14 @@ describe('blocks', () => {
     expect([await listBlockedUserIds(member), await listBlockedUserIds(author)]).toEqual([[author.id], []]);
   });
 
+  test("names a blocked member's team", async () => {
+    await commissioner.put(`${leaguePath}/blocks/${member.id}`).expect(204);
+
+    const { body } = await commissioner.get('/me/blocks');
+
+    expect(body.items.find(item => item.userId === member.id).teamName).toBe('Waiver Wolves');
+  });
+
   test('unblocks a member', async () => {
     await member.put(`${leaguePath}/blocks/${author.id}`).expect(204);
 
