@@ -18,7 +18,7 @@ export function listWeeklyRosters(database: Database, leagueId: string): Promise
   );
 }
 
-/** Returns the league's draft picks and incoming players, oldest first. */
+/** Returns the league's draft picks and incoming players, oldest first, with ties in the same order on every sync. */
 export function listRosterAdditions(database: Database, leagueId: string): Promise<RosterAddition[]> {
   return queryRows(
     database,
@@ -45,7 +45,7 @@ export function listRosterAdditions(database: Database, leagueId: string): Promi
      )
      SELECT year, week, manager_id, player_id, acquisition
      FROM additions JOIN teams ON teams.id = team_id
-     ORDER BY year, week, executed_at`,
+     ORDER BY year, week, executed_at, acquisition::text`,
     [leagueId],
   );
 }
