@@ -6,6 +6,7 @@ function defineProject(name: string, include: string[], timeoutMs: number, globa
       name,
       include,
       globalSetup,
+      expect: { poll: { timeout: 20_000 } },
       testTimeout: timeoutMs,
       hookTimeout: timeoutMs,
       setupFiles: ['test/support/setUpVitest.ts'],

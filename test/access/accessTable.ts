@@ -100,6 +100,7 @@ export const ACCESS_RULES: AccessRule[] = [
   [`POST ${LEAGUE}/images`, 'member'],
   [`GET ${LEAGUE}/messages`, 'member', () => ({ cursor: undefined })],
   [`DELETE ${LEAGUE}/messages/:messageId`, 'member'],
+  [`PUT ${LEAGUE}/messages/:messageId/reaction`, 'member', () => ({ emoji: '🔥' })],
   [`GET ${LEAGUE}/chat-status`, 'member'],
   ['SOCKET chat:send', 'member', ({ leagueId, tradeId }) => ({ leagueId, tradeId, clientId: 'new', body: 'Text', imageUrl: null })],
   ['SOCKET chat:typing', 'member', ({ leagueId }) => ({ leagueId })],

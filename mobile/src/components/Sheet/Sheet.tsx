@@ -19,12 +19,15 @@ interface SheetProps extends SheetControl {
   title: string;
   /** Called after the closing animation. iOS cannot present another sheet or a system dialog before then. */
   onHidden?: () => void;
+  /** Stays visible below content that scrolls. */
+  footer?: ReactNode;
   children: ReactNode;
 }
 
 /** A bottom sheet. It closes on the backdrop, the handle and Android's back button, and scrolls if it is too tall. */
-export function Sheet({ isOpen, onClose, onHidden, title, children }: SheetProps): ReactElement {
+export function Sheet({ isOpen, onClose, onHidden, title, footer, children }: SheetProps): ReactElement {
   const insets = useSafeAreaInsets();
+  const paddingBottom = insets.bottom + 16;
   // react-native-modal replaces a duration of 0 with its default.
   const durationMs = useReducedMotion() ? 1 : ANIMATION_DURATION_MS;
 
@@ -61,10 +64,15 @@ export function Sheet({ isOpen, onClose, onHidden, title, children }: SheetProps
             {title}
           </AppText>
           <ScrollView keyboardShouldPersistTaps="handled" alwaysBounceVertical={false}>
-            <View className="gap-3 px-5" style={{ paddingBottom: insets.bottom + 16 }}>
+            <View className="gap-3 px-5" style={{ paddingBottom: footer ? 0 : paddingBottom }}>
               {children}
             </View>
           </ScrollView>
+          {footer ? (
+            <View className="gap-2.5 px-5 pt-3" style={{ paddingBottom }}>
+              {footer}
+            </View>
+          ) : null}
         </ThemeScope>
       </KeyboardAvoidingView>
     </Modal>

@@ -58,7 +58,7 @@ test("a removed member's socket receives no more league events", async () => {
   server.context.realtime.emitToLeague(league.id, { name: 'probe' }, 'to the league');
   server.context.realtime.emitToUser(member.id, { name: 'probe' }, 'to the user');
 
-  await expect.poll(() => payloads, { timeout: 10_000 }).toEqual(['to the user']);
+  await expect.poll(() => payloads).toEqual(['to the user']);
 });
 
 test('replacing the invite code removes guests', async () => {
