@@ -20,6 +20,8 @@ export interface ManagerSeason extends WinLossRecord {
   teamCount: number;
   /** The finish after the playoffs where it is known, otherwise the rank in the standings. */
   rank: number;
+  /** Null without a final on record, even at rank 1 or 2. */
+  finalResult: 'champion' | 'runner_up' | null;
   /** Head-to-head wins above the all-play expectation; null before the first result. */
   luck: number | null;
   /** Both are 0 if no week has a recorded bench, and in best ball. */

@@ -1,13 +1,13 @@
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { ReactElement } from 'react';
-import { useListMovesInfiniteQuery } from '../../store/api/tradesApi';
+import { FIRST_PAGE_ONLY, useListMovesInfiniteQuery } from '../../store/api/tradesApi';
 import { MoveCard } from './MoveCard';
 import { NoTransactions, type FilteredListProps } from './NoTransactions';
 import { TransactionList } from './TransactionList';
 
 export function MoveList(props: FilteredListProps): ReactElement {
   const { league, filters } = props;
-  const query = useListMovesInfiniteQuery({ leagueId: league.id, ...filters });
+  const query = useListMovesInfiniteQuery({ leagueId: league.id, ...filters }, FIRST_PAGE_ONLY);
   return (
     <TransactionList
       leagueId={league.id}

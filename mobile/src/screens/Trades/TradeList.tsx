@@ -2,14 +2,14 @@ import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import type { ReactElement } from 'react';
 import { CommentCount } from '../../components/Thread/CommentCount';
 import { TradeCard } from '../../components/Trade/TradeCard';
-import { useListTradesInfiniteQuery } from '../../store/api/tradesApi';
+import { FIRST_PAGE_ONLY, useListTradesInfiniteQuery } from '../../store/api/tradesApi';
 import { NoTransactions, type FilteredListProps } from './NoTransactions';
 import { TraderLeaders } from './TraderLeaders';
 import { TransactionList } from './TransactionList';
 
 export function TradeList(props: FilteredListProps): ReactElement {
   const { league, filters } = props;
-  const query = useListTradesInfiniteQuery({ leagueId: league.id, ...filters });
+  const query = useListTradesInfiniteQuery({ leagueId: league.id, ...filters }, FIRST_PAGE_ONLY);
   const totals = query.currentData?.pages[0]?.traderTotals ?? [];
 
   return (

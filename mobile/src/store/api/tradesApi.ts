@@ -17,6 +17,9 @@ const CURSOR_PAGING = {
   getNextPageParam: (page: Page<unknown>): string | null => page.nextCursor,
 };
 
+/** A hook option: opening or refreshing a list fetches only its first page, however many are cached. */
+export const FIRST_PAGE_ONLY = { refetchCachedPages: false };
+
 export const tradesApi = api.enhanceEndpoints({ addTagTypes: ['CommentCounts'] }).injectEndpoints({
   endpoints: build => ({
     listTrades: build.infiniteQuery<TradePage, ListArguments, string | null>({

@@ -39,7 +39,7 @@ export function listWeeklyLineups(
   );
 }
 
-/** Titles and finishes are the Vault's, so they follow the commissioner's edits. */
+/** Follows a merge of `managerId`. Titles and finishes are the Vault's, so they include the commissioner's edits. */
 export function findManagerProfile(
   database: Database,
   leagueId: string,
@@ -48,21 +48,22 @@ export function findManagerProfile(
   return queryOptionalRow(
     database,
     `SELECT id AS manager_id, team_name AS name, avatar_url, color_index, owner_name,
-       ARRAY(SELECT year FROM league_titles WHERE league_id = $1 AND champion_manager_id = $2 ORDER BY year) AS title_years,
+       ARRAY(SELECT year FROM league_titles WHERE league_id = $1 AND champion_manager_id = managers.id ORDER BY year) AS title_years,
        (SELECT roster -> 'assets' FROM valued_rosters JOIN teams ON teams.id = team_id
-        WHERE league_id = $1 AND manager_id = $2 LIMIT 1) AS roster,
+        WHERE league_id = $1 AND manager_id = managers.id LIMIT 1) AS roster,
        (SELECT coalesce(json_agg(json_build_object(
           'year', year, 'status', status, 'teamName', name, 'wins', wins, 'losses', losses, 'ties', ties,
           'teamCount', (SELECT count(*) FROM teams WHERE season_id = seasons.id),
           'rank', coalesce(array_position(team_ids_by_finish, teams.id), standing_rank),
+          'finalResult', CASE teams.id WHEN champion_team_id THEN 'champion' WHEN runner_up_team_id THEN 'runner_up' END,
           'luck', luck, 'lineupPoints', coalesce(lineup_points, 0), 'bestLineupPoints', coalesce(best_lineup_points, 0)
         ) ORDER BY year DESC), '[]')
         FROM teams
         JOIN seasons ON seasons.id = teams.season_id
         LEFT JOIN team_performances ON team_performances.team_id = teams.id
         LEFT JOIN season_recaps ON season_recaps.season_id = seasons.id AND status = 'complete'
-        WHERE manager_id = $2) AS seasons
-     FROM managers WHERE league_id = $1 AND id = $2`,
+        WHERE manager_id = managers.id) AS seasons
+     FROM managers WHERE league_id = $1 AND id = (SELECT resolve_manager_id($2))`,
     [leagueId, managerId],
   );
 }

@@ -1,5 +1,6 @@
 import { sumBy } from 'es-toolkit';
 import { expect, test } from 'vitest';
+import { createLeagueWithNewAccount } from '../../../../test/support/leagueWithNewAccount';
 import { setUpTestServer } from '../../../../test/support/setUpTestServer';
 import { createTradeLeague } from '../../../../test/support/tradeLeague';
 import { waitUntil } from '../../../../test/support/waitUntil';
@@ -23,7 +24,7 @@ test("lists a champion's title", async () => {
 test('gives the runner-up the second finish, whatever the standings', async () => {
   const { seasons } = await getProfile(finishedSeason.runnerUpTeamId);
 
-  expect(seasons[1]).toMatchObject({ year: 2025, rank: 2, teamCount: 4 });
+  expect(seasons[1]).toMatchObject({ year: 2025, rank: 2, finalResult: 'runner_up', teamCount: 4 });
 });
 
 test('has the current roster', async () => {
@@ -79,4 +80,18 @@ test("does not return another league's manager", async () => {
   const { memberTeam } = await server.createLeague({ lastFinalWeek: 0 });
 
   expect((await member.get(`${leaguePath}/managers/${memberTeam.managerId}`)).status).toBe(404);
+});
+
+test("opens the combined ledger from a merged manager's id", async () => {
+  const { commissioner, league } = await createLeagueWithNewAccount(server);
+  const [sourceManagerId, targetManagerId] = [2025, 2026].map(
+    year => league.managers.find(({ name, lastYear }) => name === 'Bench Mob' && lastYear === year).managerId,
+  );
+  const listTradeIds = async managerId =>
+    (await commissioner.get(`/leagues/${league.id}/managers/${managerId}`)).body.ledger.map(entry => entry.tradeId);
+  const expectedIds = [...(await listTradeIds(sourceManagerId)), ...(await listTradeIds(targetManagerId))];
+
+  await commissioner.post(`/leagues/${league.id}/manager-merges`, { merges: [{ sourceManagerId, targetManagerId }] });
+
+  expect((await listTradeIds(sourceManagerId)).sort()).toEqual(expectedIds.sort());
 });

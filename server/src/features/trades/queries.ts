@@ -77,7 +77,7 @@ export function listLedgerEntries(
 ): Promise<LedgerEntry[]> {
   return queryColumn(
     database,
-    `SELECT ledger_entry FROM trade_sides WHERE league_id = $1 AND manager_id = $2
+    `SELECT ledger_entry FROM trade_sides WHERE league_id = $1 AND manager_id = (SELECT resolve_manager_id($2))
      ORDER BY net_value_now DESC, year DESC, trade_id`,
     [leagueId, managerId],
   );

@@ -169,3 +169,12 @@ test('grades a trade that a later sync finds', async () => {
   const [trade] = await listItems(testLeague, 'trades');
   expect(trade).toMatchObject({ week: 11, sides: [{ grade: 'A+' }, { grade: 'F' }] });
 });
+
+test("counts each listed trade's comments", async () => {
+  const [{ id }] = await listItems(dynasty, 'trades');
+
+  await member.post(`${leaguePath}/threads/${id}/comments`, { clientId: 'first', body: 'A fleecing.' });
+
+  const trades = await listItems(dynasty, 'trades');
+  expect(trades.slice(0, 2).map(trade => trade.commentCount)).toEqual([1, 0]);
+});
