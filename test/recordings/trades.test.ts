@@ -1,17 +1,17 @@
 import { TRADE_GRADES } from '@rafters/contracts/tradeGrade';
-import { countBy, sumBy } from 'es-toolkit';
+import { countBy, median, sumBy } from 'es-toolkit';
 import { afterAll, describe, expect, test } from 'vitest';
 import { linkLeague } from '../support/leagueActions';
 import { listAllItems } from '../support/pagination';
 import { startTestServer } from '../support/testServer';
 import { waitForValuation } from '../support/valuation';
-import { readRecording } from './recordingFiles';
+import { hasRecording, readRecording } from './recordingFiles';
 import { getRecordedLeagueId, SLEEPER_SET_NAMES, startSleeperReplay } from './sleeperReplay';
 import { startTruncatedReplay } from './truncatedReplay';
 
 const CUTOFF = { year: 2025, lastFinalWeek: 8 };
 
-/** Imports each league of `externalIdsBySet` into a new server whose clock shows `time`, and returns the trades by set name. */
+/** Imports each league of `externalIdsBySet` into a new server whose clock shows `time`. */
 async function importTrades(replay, time, externalIdsBySet) {
   const server = await startTestServer({ environment: { SLEEPER_BASE_URL: replay.url } });
   afterAll(() => server.stop().then(replay.stop));
@@ -23,7 +23,7 @@ async function importTrades(replay, time, externalIdsBySet) {
     await waitForValuation(server.context.pool);
     tradesBySet[setName] = await listAllItems(user, `/leagues/${league.id}/trades`);
   }
-  return tradesBySet;
+  return { tradesBySet, pool: server.context.pool };
 }
 
 function findCutoffLeagueId(setName, leagueId = getRecordedLeagueId(setName)) {
@@ -37,12 +37,12 @@ const readSeasons = setName => readRecording('sleeper', setName, 'expected.json'
 const listAssets = trade => trade.sides.flatMap(side => side.assets);
 
 const fullReplay = await startSleeperReplay();
-const tradesBySet = await importTrades(
+const { tradesBySet, pool } = await importTrades(
   fullReplay,
   '2026-12-30T17:00:00Z',
   SLEEPER_SET_NAMES.map(name => [name, getRecordedLeagueId(name)]),
 );
-const truncatedTradesBySet = await importTrades(
+const { tradesBySet: truncatedTradesBySet } = await importTrades(
   await startTruncatedReplay(fullReplay.url, CUTOFF),
   '2025-10-30T17:00:00Z',
   SLEEPER_SET_NAMES.map(name => [name, findCutoffLeagueId(name)]),
@@ -101,4 +101,25 @@ test('does not grade nearly all in-season trades A+ or F at the time', () => {
   console.log(`Grades at the time of ${sides.length} in-season sides:`, sideCounts);
 
   expect((sideCounts['A+'] + sideCounts.F) / sides.length).toBeLessThan(2 / 3);
+});
+
+test("has best lineups close to Sleeper's own maximum points", async () => {
+  const { rows } = await pool.query(
+    `SELECT external_season_id, external_team_id, best_lineup_points
+     FROM team_performances JOIN teams ON teams.id = team_id JOIN seasons ON seasons.id = season_id`,
+  );
+  const relativeErrors = rows.map(row => {
+    const fileName = `v1/league/${row.external_season_id}/rosters.json`;
+    const setName = SLEEPER_SET_NAMES.find(name => hasRecording('sleeper', name, fileName));
+    const { settings } = readRecording('sleeper', setName, fileName).find(
+      roster => String(roster.roster_id) === row.external_team_id,
+    );
+    return Math.abs(row.best_lineup_points / (settings.ppts + settings.ppts_decimal / 100) - 1);
+  });
+  const countWithin = limit => relativeErrors.filter(error => error <= limit).length;
+  console.log(
+    `Best lineups of ${rows.length} team seasons: ${countWithin(1e-6)} equal Sleeper's, ${countWithin(0.01)} within 1%, ${countWithin(0.05)} within 5%`,
+  );
+
+  expect(median(relativeErrors)).toBeLessThan(0.01);
 });

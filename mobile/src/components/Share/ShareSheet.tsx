@@ -44,8 +44,15 @@ export function ShareSheet({
     }
   }
 
+  const footer = (
+    <>
+      {status === 'failed' && <Banner tone="negative" message="The image couldn't be shared. Try again." />}
+      <Button label="Share image" icon={Share} isLoading={status === 'sharing'} onPress={shareImage} />
+    </>
+  );
+
   return (
-    <Sheet {...sheetProps} onHidden={() => setStatus('idle')}>
+    <Sheet {...sheetProps} footer={footer} onHidden={() => setStatus('idle')}>
       <ThemeScope scheme="dark" className="overflow-hidden rounded-card border border-outlineEmphasis">
         {/* Android can capture only a view that is not collapsed into its parent. */}
         <View ref={imageRef} collapsable={false} pointerEvents="none" className="gap-3 bg-background p-3">
@@ -67,8 +74,6 @@ export function ShareSheet({
           </View>
         </View>
       </ThemeScope>
-      {status === 'failed' && <Banner tone="negative" message="The image couldn't be shared. Try again." />}
-      <Button label="Share image" icon={Share} isLoading={status === 'sharing'} onPress={shareImage} />
     </Sheet>
   );
 }

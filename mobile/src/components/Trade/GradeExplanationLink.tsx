@@ -25,6 +25,6 @@ const EXPLANATIONS: Explanation[] = [
   { term: 'Ledger', text: 'B or better is a win, D or worse is a loss, and C is even.' },
 ];
 
-export function GradeExplanationLink(): ReactElement {
-  return <ExplanationLink title="How trades are graded" explanations={EXPLANATIONS} />;
+export function GradeExplanationLink({ title = 'How trades are graded' }: { title?: string }): ReactElement {
+  return <ExplanationLink title={title} explanations={EXPLANATIONS} />;
 }

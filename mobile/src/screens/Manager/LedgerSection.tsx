@@ -34,7 +34,7 @@ export function LedgerSection({ leagueId, profile, refreshControl }: SectionProp
         <EmptyState
           icon={ArrowLeftRight}
           title="No trades on record"
-          message="Each trade by this manager is ranked here, best first."
+          message="This manager's trades will be ranked here."
         />
       </ScrollContent>
     );

@@ -29,20 +29,22 @@ const EXPLANATIONS: Explanation[] = [
   },
 ];
 
-function describeOutcome({ status, rank }: ManagerSeason): string | undefined {
-  if (status === 'complete') return ['Champion', 'Runner-up'][rank - 1];
-  return status === 'preseason' ? 'Preseason' : 'So far';
-}
+const OUTCOME_NAMES = {
+  champion: 'Champion',
+  runner_up: 'Runner-up',
+  complete: null,
+  in_season: 'So far',
+  preseason: 'Preseason',
+};
 
 function SeasonRow({ leagueId, season }: { leagueId: string; season: ManagerSeason }): ReactElement {
   const navigation = useNavigation();
-  const { year, rank, wins, losses, ties } = season;
-  const isChampion = season.status === 'complete' && rank === 1;
+  const { year, status, rank, finalResult, wins, losses, ties } = season;
   const luck = sumLuck([season]);
   return (
     <Row onPress={() => navigation.navigate('VaultSeason', { leagueId, year })}>
       <View className="min-w-9 items-center">
-        <AppText variant="figure" color={isChampion ? 'highlightText' : 'foreground'}>
+        <AppText variant="figure" color={finalResult === 'champion' ? 'highlightText' : 'foreground'}>
           {wins + losses + ties > 0 ? formatOrdinal(rank) : NO_VALUE}
         </AppText>
         <AppText variant="small" color="foregroundMuted">
@@ -50,7 +52,7 @@ function SeasonRow({ leagueId, season }: { leagueId: string; season: ManagerSeas
         </AppText>
       </View>
       <RowText
-        title={joinDetails(year, describeOutcome(season))}
+        title={joinDetails(year, OUTCOME_NAMES[finalResult ?? status])}
         subtitle={joinDetails(formatRecord(season), season.teamName)}
       />
       <AppText variant="figureSmall" color={getNetColor(luck)}>

@@ -7,14 +7,18 @@ import { Avatar } from '../../components/Avatar/Avatar';
 import { Card } from '../../components/Layout/Card';
 import { AppText } from '../../components/Text/AppText';
 
-/** What each team gets, in full, for a shared image. */
-export function ReceivedAssetsCard({
-  sides,
-}: {
+interface ReceivedAssetsCardProps {
+  title: string;
   sides: (TeamSummary & { assets: Asset[] })[];
-}): ReactElement {
+}
+
+/** What each team gets, in full, for a shared image. */
+export function ReceivedAssetsCard({ title, sides }: ReceivedAssetsCardProps): ReactElement {
   return (
     <Card>
+      <AppText variant="label" color="foregroundMuted">
+        {title}
+      </AppText>
       {sides.map(side => (
         <View key={side.teamId} className="flex-row items-center gap-2.5">
           <Avatar subject={side} />

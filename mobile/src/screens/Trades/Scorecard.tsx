@@ -5,6 +5,7 @@ import { clsx } from 'clsx';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { Avatar } from '../../components/Avatar/Avatar';
 import { Touchable } from '../../components/Button/Touchable';
 import { SummaryCard } from '../../components/Layout/Card';
 import { AppText } from '../../components/Text/AppText';
@@ -69,7 +70,12 @@ export function Scorecard({ leagueId, sides, basis, title, verdict }: ScorecardP
             onPress={() => openManager(team.managerId)}
             className={clsx('items-center gap-1 px-1', sides.length === 3 ? 'w-1/3' : 'w-1/2')}
           >
-            <GradeBadge grade={result?.grade} size={hasTwoSides ? 68 : 56} />
+            <View>
+              <GradeBadge grade={result?.grade} size={hasTwoSides ? 68 : 56} />
+              <View className="absolute -bottom-0.5 -right-2.5">
+                <Avatar subject={team} size={26} />
+              </View>
+            </View>
             <AppText variant="row" numberOfLines={2} className="max-w-full grow pt-0.5 text-center">
               {team.name}
             </AppText>

@@ -47,8 +47,11 @@ export function TradeCalculatorScreen({
     <Header title="Trade calculator" subtitle="At this week's values">
       {firstSide?.result && (
         <ShareButton leagueId={leagueId} title="Share offer" caption="Who says no?">
-          <Scorecard title="Trade offer" {...scorecardProps} />
-          <ReceivedAssetsCard sides={sides.map(side => ({ ...side.team, assets: side.receivedAssets }))} />
+          <Scorecard {...scorecardProps} />
+          <ReceivedAssetsCard
+            title="Trade offer"
+            sides={sides.map(side => ({ ...side.team, assets: side.receivedAssets }))}
+          />
         </ShareButton>
       )}
     </Header>

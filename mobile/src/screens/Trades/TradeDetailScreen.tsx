@@ -41,7 +41,7 @@ export function TradeDetailScreen({
       {trade && (
         <ShareButton leagueId={leagueId} title="Share trade" caption={describeTrade(trade)}>
           <TradeScorecards leagueId={leagueId} trade={trade} />
-          <ReceivedAssetsCard sides={trade.sides} />
+          <ReceivedAssetsCard title={describeTradeDate(trade)} sides={trade.sides} />
         </ShareButton>
       )}
     </Header>

@@ -12,25 +12,19 @@ import { useLeagueLinks } from '../../navigation/useLeagueLinks';
 import { formatNumber } from '../../utils/formatNumber';
 
 interface ValueColumnsProps extends Pick<TradedAsset, 'valueAtTrade' | 'valueNow' | 'isEstimate'> {
-  gradeAtTrade?: TradeGrade;
-  gradeNow?: TradeGrade;
+  /** Only the row of totals has grades. */
+  grades?: { atTrade?: TradeGrade; now?: TradeGrade };
 }
 
-function GradeCaption({ grade }: { grade: TradeGrade }): ReactElement {
+function GradeCaption({ grade }: { grade?: TradeGrade }): ReactElement {
   return (
     <AppText variant="small" color={getGradeColor(grade)}>
-      Grade {grade}
+      {grade ? `Grade ${grade}` : 'No grade'}
     </AppText>
   );
 }
 
-function ValueColumns({
-  valueAtTrade,
-  valueNow,
-  isEstimate,
-  gradeAtTrade,
-  gradeNow,
-}: ValueColumnsProps): ReactElement {
+function ValueColumns({ valueAtTrade, valueNow, isEstimate, grades }: ValueColumnsProps): ReactElement {
   const isMarked = isEstimate && valueAtTrade !== null;
   return (
     <>
@@ -43,13 +37,13 @@ function ValueColumns({
           {isMarked ? '~' : ''}
           {formatNumber(valueAtTrade)}
         </AppText>
-        {gradeAtTrade && <GradeCaption grade={gradeAtTrade} />}
+        {grades && <GradeCaption grade={grades.atTrade} />}
       </View>
       <View className="min-w-[52px] items-end">
         <AppText variant="figure" aria-label={`Now: ${formatNumber(valueNow)}`}>
           {formatNumber(valueNow)}
         </AppText>
-        {gradeNow && <GradeCaption grade={gradeNow} />}
+        {grades && <GradeCaption grade={grades.now} />}
       </View>
     </>
   );
@@ -105,8 +99,10 @@ export function TradeSideCard({ leagueId, trade, side }: TradeSideCardProps): Re
             valueAtTrade={side.valueAtTrade}
             valueNow={side.valueNow}
             isEstimate={assets.some(asset => asset.isEstimate || asset.valueAtTrade === null)}
-            gradeAtTrade={results.valueAtTrade?.grade}
-            gradeNow={side.isGradedAtTrade ? undefined : side.grade}
+            grades={{
+              atTrade: results.valueAtTrade?.grade,
+              now: side.isGradedAtTrade ? undefined : side.grade,
+            }}
           />
         </Row>
       </View>

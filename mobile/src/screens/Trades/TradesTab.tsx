@@ -6,6 +6,7 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../components/Button/Button';
 import { SegmentedControl } from '../../components/Input/SegmentedControl';
+import { GradeExplanationLink } from '../../components/Trade/GradeExplanationLink';
 import { MoveList } from './MoveList';
 import { TradeList } from './TradeList';
 import { TransactionFilterRow } from './TransactionFilterRow';
@@ -35,7 +36,9 @@ export function TradesTab({ league }: { league: League }): ReactElement {
           onPress={() => navigation.navigate('TradeCalculator', { leagueId: league.id })}
         />
       </View>
-      <TransactionFilterRow league={league} filters={filters} onChange={setFilters} />
+      <TransactionFilterRow league={league} filters={filters} onChange={setFilters}>
+        {sectionName === 'Trades' && <GradeExplanationLink title="Grades" />}
+      </TransactionFilterRow>
       {/* The key resets the scroll position when a filter changes. */}
       <List
         key={JSON.stringify(filters)}

@@ -1,7 +1,8 @@
 import type { League } from '@rafters/contracts/leagues';
 import type { TransactionFilters } from '@rafters/contracts/trades';
 import { orderBy } from 'es-toolkit';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
 import { Avatar } from '../../components/Avatar/Avatar';
 import { SelectChip } from '../../components/Input/SelectChip';
 import { FilterRow } from '../../components/Layout/FilterRow';
@@ -12,9 +13,16 @@ interface TransactionFilterRowProps {
   league: League;
   filters: TransactionFilters;
   onChange: (filters: TransactionFilters) => void;
+  /** Shown on the right. */
+  children: ReactNode;
 }
 
-export function TransactionFilterRow({ league, filters, onChange }: TransactionFilterRowProps): ReactElement {
+export function TransactionFilterRow({
+  league,
+  filters,
+  onChange,
+  children,
+}: TransactionFilterRowProps): ReactElement {
   const newestYear = league.seasons[0]?.year;
   const seasonOptions = league.seasons.map(season => ({
     value: season.year,
@@ -47,6 +55,7 @@ export function TransactionFilterRow({ league, filters, onChange }: TransactionF
         isSelected={filters.managerId !== undefined}
         onChange={managerId => onChange({ ...filters, managerId })}
       />
+      <View className="grow items-end">{children}</View>
     </FilterRow>
   );
 }

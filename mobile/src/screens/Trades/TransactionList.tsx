@@ -57,7 +57,9 @@ export function TransactionList<Item extends { id: string }>({
             renderItem={({ item }) => <View className="px-4 py-1.5">{renderCard(item)}</View>}
             ListHeaderComponent={header}
             ListFooterComponent={footer}
-            onEndReached={() => query.hasNextPage && query.fetchNextPage()}
+            onEndReached={() =>
+              query.hasNextPage && !query.isFetching && !query.error && query.fetchNextPage()
+            }
             onEndReachedThreshold={1}
             maintainVisibleContentPosition={{ disabled: true }}
             refreshControl={refreshControl}

@@ -88,10 +88,14 @@ test("opens the combined ledger from a merged manager's id", async () => {
     year => league.managers.find(({ name, lastYear }) => name === 'Bench Mob' && lastYear === year).managerId,
   );
   const listTradeIds = async managerId =>
-    (await commissioner.get(`/leagues/${league.id}/managers/${managerId}`)).body.ledger.map(entry => entry.tradeId);
+    (await commissioner.get(`/leagues/${league.id}/managers/${managerId}`)).body.ledger.map(
+      entry => entry.tradeId,
+    );
   const expectedIds = [...(await listTradeIds(sourceManagerId)), ...(await listTradeIds(targetManagerId))];
 
-  await commissioner.post(`/leagues/${league.id}/manager-merges`, { merges: [{ sourceManagerId, targetManagerId }] });
+  await commissioner.post(`/leagues/${league.id}/manager-merges`, {
+    merges: [{ sourceManagerId, targetManagerId }],
+  });
 
   expect((await listTradeIds(sourceManagerId)).sort()).toEqual(expectedIds.sort());
 });
