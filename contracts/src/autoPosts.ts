@@ -9,7 +9,6 @@ export interface MatchupAward {
   matchupId: string;
   /** The team with more points, or the home team in a tie. */
   leadingTeam: TeamSummary;
-  trailingTeam: TeamSummary;
   margin: number;
 }
 

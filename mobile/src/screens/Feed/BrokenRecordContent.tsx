@@ -6,7 +6,6 @@ import { Touchable } from '../../components/Button/Touchable';
 import { RowText } from '../../components/Layout/Row';
 import { AppText } from '../../components/Text/AppText';
 import { useLeagueLinks } from '../../navigation/useLeagueLinks';
-import { joinDetails } from '../../utils/formatText';
 import { HeadlineFigure } from './HeadlineFigure';
 
 export function BrokenRecordContent({
@@ -21,12 +20,15 @@ export function BrokenRecordContent({
 
   return (
     <View className="gap-3">
+      <AppText variant="bodyStrong" className="-mt-1.5">
+        {title}
+      </AppText>
       {holders.map((holder, index) => (
         <HeadlineFigure
           key={index}
           leagueId={leagueId}
           manager={holder}
-          label={joinDetails(title, detail)}
+          label={detail}
           figure={valueText}
           figureColor="highlightText"
         />

@@ -5,8 +5,6 @@ import { executeStatement, queryOptionalRow, type Database } from '../../databas
 export interface Target {
   type: 'post' | 'trade' | 'comment';
   id: string;
-  /** Null for a trade and an auto-post. */
-  authorId: string | null;
   isRemoved: boolean;
   reactions: Reaction[];
 }
@@ -26,12 +24,12 @@ export function findTarget(database: Database, leagueId: string, targetId: strin
     database,
     `SELECT *, ${buildReactionsSubquery('target.id')} AS reactions
      FROM (
-       SELECT 'post' AS type, id, author_id, deleted_at IS NOT NULL AS is_removed
+       SELECT 'post' AS type, id, deleted_at IS NOT NULL AS is_removed
        FROM posts WHERE league_id = $1 AND id = $2 AND trade_id IS NULL
        UNION ALL
-       SELECT 'trade', id, NULL, false FROM transactions WHERE league_id = $1 AND id = $2 AND type = 'trade'
+       SELECT 'trade', id, false FROM transactions WHERE league_id = $1 AND id = $2 AND type = 'trade'
        UNION ALL
-       SELECT 'comment', id, author_id, deleted_at IS NOT NULL FROM comments WHERE league_id = $1 AND id = $2
+       SELECT 'comment', id, deleted_at IS NOT NULL FROM comments WHERE league_id = $1 AND id = $2
      ) AS target`,
     [leagueId, targetId],
   );

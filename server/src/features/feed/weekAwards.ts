@@ -22,8 +22,8 @@ export interface WeekGames {
 }
 
 function toMatchupAward({ id, homeTeam, awayTeam, homePoints, awayPoints }: Matchup): MatchupAward {
-  const [leadingTeam, trailingTeam] = homePoints >= awayPoints ? [homeTeam, awayTeam] : [awayTeam, homeTeam];
-  return { matchupId: id, leadingTeam, trailingTeam, margin: round(Math.abs(homePoints - awayPoints), 2) };
+  const leadingTeam = homePoints >= awayPoints ? homeTeam : awayTeam;
+  return { matchupId: id, leadingTeam, margin: round(Math.abs(homePoints - awayPoints), 2) };
 }
 
 function toBenchAward({ team, lineup }: TeamWeek, rosterSlots: RosterSlot[]): TeamAward {
