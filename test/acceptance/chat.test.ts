@@ -19,7 +19,7 @@ async function openChat(session: Session) {
 
 /** Opens the empty chat of a new league as its member. The other participant is the commissioner. */
 async function openNewChat() {
-  const { league, member, commissioner } = await runScenario('createLeague');
+  const { league, member, commissioner } = await runScenario('resetLeague');
   const app = await openChat(member);
   await app.findByText('Nobody has said a word');
   return {
@@ -225,7 +225,7 @@ test('deleting an own message shows "Removed"', async () => {
 });
 
 test('scrolling to the top loads the earlier messages', async () => {
-  const { league, member, commissioner } = await runScenario('createLeague');
+  const { league, member, commissioner } = await runScenario('resetLeague');
   await runScenario('fillChat', commissioner, league.id, 35);
   const app = await openChat(member);
   await app.findByText('Message 35');

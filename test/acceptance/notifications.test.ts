@@ -6,7 +6,7 @@ import { setUpBackend } from './support/setUpBackend';
 const { runScenario, launchApp } = setUpBackend<typeof scenarios>('chat');
 
 async function launchAsMember() {
-  const { league, member, commissioner } = await runScenario('createLeague');
+  const { league, member, commissioner } = await runScenario('resetLeague');
   const app = await launchApp(member);
   await app.findByText('Sunday Syndicate');
   const sendNotices = notices =>

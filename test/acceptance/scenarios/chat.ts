@@ -6,10 +6,28 @@ import { connectToChat, insertMessages } from '../../support/chatActions';
 import { listAllItems } from '../../support/pagination';
 import type { TestServer } from '../../support/testServer';
 import { waitUntil } from '../../support/waitUntil';
+import { createLeague } from './common';
 
 export * from './common';
 
 const createClient = (server: TestServer, session: Session) => createApiClient(server.url, session.token);
+
+const ACTIVITY_TABLES = [
+  'messages',
+  'chat_rooms',
+  'chat_reads',
+  'notifications',
+  'push_prefs',
+  'user_blocks',
+];
+let sharedLeague: Awaited<ReturnType<typeof createLeague>>;
+
+/** Returns the one league of this test file, without the messages, notifications and settings of earlier tests. */
+export async function resetLeague(server: TestServer) {
+  sharedLeague ??= await createLeague(server);
+  await server.context.pool.query(ACTIVITY_TABLES.map(table => `DELETE FROM ${table}`).join(';'));
+  return sharedLeague;
+}
 
 export async function sendMessage(
   server: TestServer,
