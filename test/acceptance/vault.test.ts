@@ -90,3 +90,44 @@ test('the offseason feed leads to the champion, whose banner can be shared', asy
 
   expect(app.device.sharedTexts).toEqual([expect.stringMatching(/^2025 champion: \w/)]);
 });
+
+test('leaving an edited moment asks before it discards the text', async () => {
+  const { commissioner } = await runScenario('createLeagueWithMoment');
+  const app = await openVault(commissioner, 'Moments');
+  await app.pressControl('Edit The kneel-down');
+  await app.enterText('Title', 'The knee');
+
+  await app.pressControl('Back');
+  await app.pressControl('Discard');
+
+  expect(await app.findByRole('heading', { name: 'The kneel-down' })).toBeOnTheScreen();
+});
+
+test('the commissioner overrides a champion', async () => {
+  const { league, commissioner } = await runScenario('createLeague', { lastYear: 2025 });
+  const [runnerUp] = await runScenario('queryDatabase', 'SELECT name FROM teams WHERE id = $1', [
+    league.seasons[0].runnerUpTeamId,
+  ]);
+  const app = await openVault(commissioner);
+  await app.pressControl('2025 champion');
+
+  await app.pressControl('Change champion');
+  await app.pressControl('Champion:');
+  await app.pressControl(runnerUp.name, 'radio');
+  await app.pressControl('Save champion');
+
+  await app.findByText('Your commissioner set this champion.');
+  expect(app.getByLabelText(`2025 champion: ${runnerUp.name}`)).toBeOnTheScreen();
+});
+
+test('the commissioner pins a trade from its screen', async () => {
+  const { commissioner } = await runScenario('createLeague');
+  const app = await launchApp(commissioner);
+  await app.openLeagueTab('Trades');
+  await app.pressControl(/ get /);
+
+  await app.pressControl('Pin to the Vault');
+  await app.pressControl('Pin trade');
+
+  expect(await app.findByRole('button', { name: 'Edit pin' })).toBeOnTheScreen();
+});

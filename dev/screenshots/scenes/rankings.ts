@@ -46,8 +46,8 @@ export async function captureQueryStates({ openApp, captureScreen, member }: Sce
   await captureScreen(page, 'offline-not-cached');
 }
 
-export async function captureOdds({ openApp, captureScreen, member }: SceneContext) {
-  const page = await openApp(member);
+export async function captureOdds({ openApp, captureScreen, commissioner }: SceneContext) {
+  const page = await openApp(commissioner);
   await openLeagueTab(page, 'Rankings');
   await pressControl(page, 'Odds', 'tab');
   await waitForText(page, 'Your odds');

@@ -57,7 +57,7 @@ export function VaultTab({ league }: { league: League }): ReactElement {
           stickyHeaderIndices={[1]}
         >
           <BannerList league={league} banners={banners} />
-          <View className="bg-background px-4 pt-2">
+          <View className="bg-background px-4 pb-1 pt-2">
             <SegmentedControl labels={SECTION_NAMES} value={sectionName} onChange={setSectionName} />
           </View>
           {sectionName === 'Records' && (

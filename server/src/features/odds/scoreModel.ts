@@ -1,5 +1,5 @@
 import { mean, sum, sumBy } from 'es-toolkit';
-import { xoroshiro128plus } from 'pure-rand/generator/xoroshiro128plus';
+import type { RandomGenerator } from 'pure-rand/types/RandomGenerator';
 import type { RaceTeam } from './playoffRace';
 
 /** A team's mean is estimated as if it had also played this many league-average weeks. */
@@ -39,12 +39,9 @@ export function estimateScoreDistribution({ scores }: RaceTeam, teams: RaceTeam[
   };
 }
 
-/** Returns a seeded source of nearly standard normal values. Each is the scaled sum of four random bytes. */
-export function createNormalSampler(seed: number): () => number {
-  const generator = xoroshiro128plus(seed);
-  return () => {
-    const bits = generator.next();
-    const byteSum = (bits & 0xff) + ((bits >>> 8) & 0xff) + ((bits >>> 16) & 0xff) + (bits >>> 24);
-    return (byteSum - BYTE_SUM_MEAN) / BYTE_SUM_DEVIATION;
-  };
+/** Returns a nearly standard normal value: the scaled sum of four random bytes. */
+export function drawNormal(generator: RandomGenerator): number {
+  const bits = generator.next();
+  const byteSum = (bits & 0xff) + ((bits >>> 8) & 0xff) + ((bits >>> 16) & 0xff) + (bits >>> 24);
+  return (byteSum - BYTE_SUM_MEAN) / BYTE_SUM_DEVIATION;
 }

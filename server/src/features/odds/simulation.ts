@@ -1,9 +1,11 @@
 import { setImmediate } from 'node:timers/promises';
 import { groupBy, uniq } from 'es-toolkit';
+import { xoroshiro128plus } from 'pure-rand/generator/xoroshiro128plus';
+import type { RandomGenerator } from 'pure-rand/types/RandomGenerator';
 import { countRemainingResults } from './certainty';
 import type { PlayoffRace, RaceTeam } from './playoffRace';
 import { getQualificationRules, selectQualifiers, type FinalRecord } from './qualification';
-import { createNormalSampler, estimateScoreDistribution, type ScoreDistribution } from './scoreModel';
+import { drawNormal, estimateScoreDistribution, type ScoreDistribution } from './scoreModel';
 
 /** A fixed seed keeps the odds from changing between syncs that bring no new result. */
 const SEED = 1920;
@@ -34,6 +36,8 @@ interface WeekSchedule {
   /** Each team once, also in a doubleheader. */
   teams: TeamState[];
   games: { home: TeamState; away: TeamState }[];
+  /** A reused buffer for finding the median. */
+  sortedPoints: Float64Array;
 }
 
 function createTeamState(race: PlayoffRace, team: RaceTeam): TeamState {
@@ -58,23 +62,24 @@ function listWeekSchedules({ remainingGames }: PlayoffRace, states: TeamState[])
       const [home, away] = [statesByTeamId.get(homeTeamId), statesByTeamId.get(awayTeamId)];
       return home && away ? { home, away } : [];
     });
-    return { games, teams: uniq(games.flatMap(({ home, away }) => [home, away])) };
+    const teams = uniq(games.flatMap(({ home, away }) => [home, away]));
+    return { games, teams, sortedPoints: new Float64Array(teams.length) };
   });
 }
 
 /** With an odd number of teams, the middle team ties the median. */
-function awardMedianWins(teams: TeamState[]): void {
-  const medianIndex = (teams.length - 1) / 2;
-  for (const team of teams) {
-    let lowerScoreCount = 0;
-    for (const other of teams) lowerScoreCount += Number(other.weekPoints < team.weekPoints);
-    team.addedWins += (Math.sign(lowerScoreCount - medianIndex) + 1) / 2;
-  }
+function awardMedianWins({ teams, sortedPoints }: WeekSchedule): void {
+  let index = 0;
+  for (const team of teams) sortedPoints[index++] = team.weekPoints;
+  sortedPoints.sort();
+  const middle = (teams.length - 1) / 2;
+  const median = ((sortedPoints[Math.floor(middle)] ?? 0) + (sortedPoints[Math.ceil(middle)] ?? 0)) / 2;
+  for (const team of teams) team.addedWins += (Math.sign(team.weekPoints - median) + 1) / 2;
 }
 
-function simulateWeek({ teams, games }: WeekSchedule, drawNormal: () => number): void {
+function simulateWeek({ teams, games }: WeekSchedule, generator: RandomGenerator): void {
   for (const team of teams) {
-    team.weekPoints = team.trueMean + team.distribution.weeklyDeviation * drawNormal();
+    team.weekPoints = team.trueMean + team.distribution.weeklyDeviation * drawNormal(generator);
     team.pointsFor += team.weekPoints;
   }
   for (const { home, away } of games) {
@@ -85,8 +90,8 @@ function simulateWeek({ teams, games }: WeekSchedule, drawNormal: () => number):
   }
 }
 
-function startSeason(state: TeamState, drawNormal: () => number): void {
-  state.trueMean = state.distribution.mean + state.distribution.meanError * drawNormal();
+function startSeason(state: TeamState, generator: RandomGenerator): void {
+  state.trueMean = state.distribution.mean + state.distribution.meanError * drawNormal(generator);
   state.pointsFor = state.totals.team.pointsFor;
   state.addedWins = 0;
   state.hasWonNextGame = null;
@@ -108,13 +113,13 @@ export async function simulateSeasons(
   const states = race.teams.map(team => createTeamState(race, team));
   const weeks = listWeekSchedules(race, states);
   const rules = getQualificationRules(race);
-  const drawNormal = createNormalSampler(SEED);
+  const generator = xoroshiro128plus(SEED);
 
   function simulateSeason(): void {
-    for (const state of states) startSeason(state, drawNormal);
+    for (const state of states) startSeason(state, generator);
     for (const week of weeks) {
-      simulateWeek(week, drawNormal);
-      if (race.hasMedianGames) awardMedianWins(week.teams);
+      simulateWeek(week, generator);
+      if (race.hasMedianGames) awardMedianWins(week);
     }
     for (const state of states) finishSeason(state);
     for (const { totals, hasWonNextGame } of selectQualifiers(states, rules)) {

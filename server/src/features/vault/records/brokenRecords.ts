@@ -26,11 +26,10 @@ function isExtension({ recordKey, entries: [entry], previousEntries }: BrokenRec
   const { category } = RECORD_DEFINITIONS[recordKey];
   const isRunningTotal =
     category === 'Career' || category === 'Streak' || RUNNING_TOTAL_KEYS.includes(recordKey);
-  const hasSameHolder = previousEntries.every(
-    ({ holder, player }) =>
-      holder.managerId === entry.holder.managerId && player?.playerId === entry.player?.playerId,
-  );
-  return isRunningTotal && hasSameHolder;
+  const [{ holder, player }] = previousEntries;
+  const hasSameHolder =
+    holder.managerId === entry.holder.managerId && player?.playerId === entry.player?.playerId;
+  return isRunningTotal && hasSameHolder && previousEntries.length === 1;
 }
 
 /** Compares two lists of record holders, and returns the records that were beaten, not just tied, in `currentYear`. */

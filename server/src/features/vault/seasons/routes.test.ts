@@ -1,5 +1,6 @@
 import { maxBy, sumBy } from 'es-toolkit';
 import { afterEach, describe, expect, test } from 'vitest';
+import { createLeagueWithNewAccount } from '../../../../../test/support/leagueWithNewAccount';
 import { listAllItems } from '../../../../../test/support/pagination';
 import { setUpTestServer } from '../../../../../test/support/setUpTestServer';
 
@@ -187,6 +188,21 @@ describe('a typed-in season', () => {
     expect((await commissioner.post(manualPath, { ...season, ...fields })).body.error.message).toBe(
       expectedMessage,
     );
+  });
+
+  test('follows a merge of its champion', async () => {
+    const { league, commissioner: user } = await createLeagueWithNewAccount(server);
+    const oldManager = league.managers.find(manager => manager.lastYear === 2025);
+    const newManager = league.managers.find(manager => manager.firstYear === 2026);
+    const merges = [{ sourceManagerId: oldManager.managerId, targetManagerId: newManager.managerId }];
+    await user
+      .post(`/leagues/${league.id}/vault/manual-seasons`, { ...season, champion: oldManager })
+      .expect(201);
+
+    await user.post(`/leagues/${league.id}/manager-merges`, { merges });
+
+    const { banners } = (await user.get(`/leagues/${league.id}/vault`)).body;
+    expect(banners.at(-1).champion.managerId).toBe(newManager.managerId);
   });
 
   test('is refused from a member', async () => {
