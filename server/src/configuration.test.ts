@@ -1,6 +1,7 @@
 import { generateKeyPairSync } from 'node:crypto';
+import { readFileSync } from 'node:fs';
 import { expect, test } from 'vitest';
-import { parseConfiguration } from './configuration';
+import { parseConfiguration, VARIABLE_NAMES } from './configuration';
 
 const ENVIRONMENT = {
   DATABASE_URL: 'postgres://localhost/rafters',
@@ -54,4 +55,10 @@ test('refuses a private key of the wrong type', () => {
   expect(() => parseConfiguration({ ...ENVIRONMENT, ...googlePlay })).toThrow(
     'GOOGLE_PLAY_PRIVATE_KEY must be an RSA private key in PEM format',
   );
+});
+
+test('docs/deployment.md lists every variable', () => {
+  const page = readFileSync('docs/deployment.md', 'utf8');
+
+  expect(VARIABLE_NAMES.filter(name => !page.includes(`\`${name}\``))).toEqual([]);
 });

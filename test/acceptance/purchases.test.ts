@@ -31,7 +31,7 @@ test("a purchase adds the ring to the buyer's avatar in the league", async () =>
   await app.findByText("You're a Supporter");
 
   const restartedApp = await restartApp(app);
-  await restartedApp.openLeagueTab('Rankings');
+  for (const name of ['Sunday Syndicate', 'League menu', 'Settings', 'Members']) await restartedApp.pressControl(name);
 
   expect(await restartedApp.findAllByTestId('supporter-ring', { includeHiddenElements: true })).not.toEqual(
     [],
@@ -92,7 +92,7 @@ test('Restore purchases says when there is nothing to restore', async () => {
 
   await app.pressControl('Restore purchases');
 
-  expect(await app.findByText('This store account has no active subscription.')).toBeOnTheScreen();
+  expect(await app.findByText('We found no active subscription.')).toBeOnTheScreen();
 });
 
 test('an unreachable store offers a retry for the price', async () => {

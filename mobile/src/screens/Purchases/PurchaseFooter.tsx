@@ -42,7 +42,7 @@ export function PurchaseFooter({
         />
       )}
       {!entitlement?.isActive && !isStoreAvailable && (
-        <Banner message="Supporter isn't on sale yet. Check back soon." />
+        <Banner message="Supporter isn't on sale yet." />
       )}
       {!entitlement?.isActive && isStoreAvailable && (
         <>

@@ -23,9 +23,9 @@ export function SubscriptionTerms({ purchases }: { purchases: Purchases }): Reac
   const { entitlement, termsUrl, privacyPolicyUrl } = purchases;
   const storeName = STORE_NAMES[entitlement?.isActive ? entitlement.store : billing.store];
   return (
-    <View className="items-center px-2">
+    <View className="grow items-center justify-end">
       <AppText variant="caption" color="foregroundSecondary" className="text-center">
-        {`Supporter renews every year until you cancel it in ${storeName}. Deleting your Rafters account doesn't cancel it.`}
+        {`Renews every year until you cancel in ${storeName}.`}
       </AppText>
       <View className="flex-row flex-wrap justify-center">
         <LegalLink label="Terms of Use" url={termsUrl} />

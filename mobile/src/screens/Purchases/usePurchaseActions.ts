@@ -18,7 +18,7 @@ const NOTICES = {
     tone: 'highlight',
     message: "Your payment is waiting for approval. The ring appears once it's through.",
   },
-  inactive: { tone: 'neutral', message: 'This store account has no active subscription.' },
+  inactive: { tone: 'neutral', message: 'We found no active subscription.' },
 } satisfies Record<string, Notice>;
 
 interface ActionStatus {

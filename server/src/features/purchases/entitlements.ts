@@ -44,7 +44,8 @@ export async function validateReceipt(
   if (!isSaved)
     throw new ApiError(409, 'receipt_already_used', 'This purchase belongs to another Rafters account.');
 
-  if (subscription.isActive !== Boolean(previousEntitlement?.isActive)) {
+  const entitlement = await findEntitlement(pool, userId, now);
+  if (entitlement?.isActive !== previousEntitlement?.isActive) {
     for (const leagueId of await listMemberLeagueIds(pool, userId))
       realtime.emitToLeague(leagueId, LEAGUE_UPDATE, { leagueId });
   }

@@ -53,15 +53,15 @@ export async function deactivateEntitlement(
 }
 
 /**
- * An active entitlement is due from one hour before it expires. Every entitlement is due daily until 60 days after
- * its expiry, which is how long the stores retry a failed payment.
+ * An entitlement is due daily, and an active one also from one hour before it expires. None is due 60 days after its
+ * expiry, which is how long the stores retry a failed payment.
  */
 export function listDueReceipts(database: Database, now: Date): Promise<(Receipt & { userId: string })[]> {
   return queryRows(
     database,
     `SELECT user_id, store, subscription_id AS token FROM entitlements
-     WHERE (is_active AND expires_at <= $1::timestamptz + interval '1 hour')
-        OR (validated_at <= $1::timestamptz - interval '1 day' AND expires_at > $1::timestamptz - interval '60 days')`,
+     WHERE expires_at + interval '60 days' > $1
+       AND (validated_at + interval '24 hours' <= $1 OR (is_active AND expires_at - interval '1 hour' <= $1))`,
     [now],
   );
 }

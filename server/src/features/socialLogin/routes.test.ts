@@ -6,7 +6,6 @@ import { startFakeIdentityProviders } from '../../../../test/fakes/fakeIdentityP
 import { createApiClient } from '../../../../test/support/apiClient';
 import { setUpTestServer } from '../../../../test/support/setUpTestServer';
 import { beginAuthorization as beginProviderAuthorization } from './authorization';
-import { revokeSocialAuthorizations } from './identities';
 import { getProvider, listProviders } from './providers';
 
 const providers = await startFakeIdentityProviders();
@@ -168,13 +167,20 @@ test('refuses a code after 5 minutes', async () => {
   expect((await exchangeCode(exchange)).body.error.code).toBe('sign_in_expired');
 });
 
-test("revokes Apple's refresh token", async () => {
-  const { user } = await signIn('apple');
+test("deleting the account revokes Apple's refresh token", async () => {
+  const { token } = await signIn('apple');
   const tokenCount = providers.apple.refreshTokens.size;
 
-  await revokeSocialAuthorizations(server.context, user.id);
+  await createApiClient(server.url, token).delete('/me');
 
   expect(providers.apple.refreshTokens.size).toBe(tokenCount - 1);
+});
+
+test('deletes the account when the revocation fails', async () => {
+  const { token } = await signIn('apple');
+  providers.apple.overrideResponses(/^\/revoke/, FAULTS.serverError, 1);
+
+  expect((await createApiClient(server.url, token).delete('/me')).status).toBe(204);
 });
 
 test('lists only configured providers', () => {
