@@ -14,12 +14,18 @@ const config = mergeConfig(defaultConfig, {
     // Metro calls this before it builds each bundle, which is when `dev` is first known.
     getTransformOptions(entryPoints, options, getDependenciesOf) {
       if (!options.dev && !RAFTERS_API_URL?.startsWith('https://'))
-        throw new Error(`RAFTERS_API_URL must be an https:// URL in a release build, received ${RAFTERS_API_URL}`);
+        throw new Error(
+          `RAFTERS_API_URL must be an https:// URL in a release build, received ${RAFTERS_API_URL}`,
+        );
       return defaultConfig.transformer.getTransformOptions(entryPoints, options, getDependenciesOf);
     },
   },
 });
 
 module.exports = withSentryConfig(
-  withNativeWind(config, { input: './src/theme/tailwind.css', configPath: './tailwind.config.ts', inlineRem: 16 }),
+  withNativeWind(config, {
+    input: './src/theme/tailwind.css',
+    configPath: './tailwind.config.ts',
+    inlineRem: 16,
+  }),
 );

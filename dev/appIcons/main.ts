@@ -55,5 +55,6 @@ for (const [density, scale] of Object.entries(ANDROID_SCALES)) {
     [`mipmap-${density}/ic_launcher_foreground`]: drawIcon(108 * scale, { logoScale: 0.48 }),
     [`drawable-${density}/launch_logo`]: drawIcon(LAUNCH_LOGO_SIZE * scale, { logoScale: 1 }),
   };
-  for (const [name, image] of Object.entries(images)) await writeImage(`${ANDROID_RESOURCES_DIRECTORY}/${name}.png`, image);
+  for (const [name, image] of Object.entries(images))
+    await writeImage(`${ANDROID_RESOURCES_DIRECTORY}/${name}.png`, image);
 }

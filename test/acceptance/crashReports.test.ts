@@ -56,19 +56,27 @@ function getTypeErrorEvent() {
   return JSON.parse(eventJson);
 }
 
-test.each(['league id', 'league name', 'message text', 'e-mail address', 'token'])('no event contains the %s', name => {
-  expect(envelopes.join('\n')).not.toContain(privateValues[name]);
-});
+test.each(['league id', 'league name', 'message text', 'e-mail address', 'token'])(
+  'no event contains the %s',
+  name => {
+    expect(envelopes.join('\n')).not.toContain(privateValues[name]);
+  },
+);
 
 test('an event names the visited screens', () => {
-  const breadcrumbs = getTypeErrorEvent().breadcrumbs.filter(({ category }) => category === 'rafters.navigation');
+  const breadcrumbs = getTypeErrorEvent().breadcrumbs.filter(
+    ({ category }) => category === 'rafters.navigation',
+  );
 
   expect(breadcrumbs.map(({ message }) => message)).toEqual(['MyLeagues', 'LeagueHome']);
 });
 
 test("an event names a failed call's route pattern", () => {
   expect(getTypeErrorEvent().breadcrumbs).toContainEqual(
-    expect.objectContaining({ message: 'GET /leagues/:id/rankings', data: { status: 404, code: 'not_found' } }),
+    expect.objectContaining({
+      message: 'GET /leagues/:id/rankings',
+      data: { status: 404, code: 'not_found' },
+    }),
   );
 });
 

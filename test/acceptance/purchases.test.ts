@@ -31,7 +31,8 @@ test("a purchase adds the ring to the buyer's avatar in the league", async () =>
   await app.findByText("You're a Supporter");
 
   const restartedApp = await restartApp(app);
-  for (const name of ['Sunday Syndicate', 'League menu', 'Settings', 'Members']) await restartedApp.pressControl(name);
+  for (const name of ['Sunday Syndicate', 'League menu', 'Settings', 'Members'])
+    await restartedApp.pressControl(name);
 
   expect(await restartedApp.findAllByTestId('supporter-ring', { includeHiddenElements: true })).not.toEqual(
     [],

@@ -5,7 +5,11 @@ import path from 'node:path';
 export const OUTPUT_DIRECTORY = path.resolve('.cache/native');
 
 /** Runs `command` in mobile/ and returns its output. The error of a failed command includes its stderr. */
-export function runCommand(command: string, parameters: string[], variables: Record<string, string> = {}): string {
+export function runCommand(
+  command: string,
+  parameters: string[],
+  variables: Record<string, string> = {},
+): string {
   const env = { ...process.env, ...variables };
   return execFileSync(command, parameters, { cwd: 'mobile', env, encoding: 'utf8', stdio: 'pipe' });
 }

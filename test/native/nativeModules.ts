@@ -32,7 +32,9 @@ function listObjectiveCSignatures(moduleName: string): string[] {
 
 function listKotlinSignatures(moduleName: string): string[] {
   const methods = readGeneratedFile(`${moduleName}Spec.java`).matchAll(/abstract void (\w+)\((.*)\)/g);
-  return [...methods].map(([, name, parameters]) => `override fun ${name}(${parameters.replace(/(\w+) (\w+)/g, '$2: $1')})`);
+  return [...methods].map(
+    ([, name, parameters]) => `override fun ${name}(${parameters.replace(/(\w+) (\w+)/g, '$2: $1')})`,
+  );
 }
 
 /** Compares the text of the app's own modules with the signatures that codegen derives from their specs. */

@@ -17,7 +17,10 @@ const XCODE_PROJECT = 'mobile/ios/Rafters.xcodeproj/project.pbxproj';
 
 /** Ignores the whitespace between XML tags. */
 function assertContains(filePath: string, expectedText: string) {
-  assert(readText(filePath).replace(/>\s+</g, '><').includes(expectedText), `${filePath} lacks ${expectedText}`);
+  assert(
+    readText(filePath).replace(/>\s+</g, '><').includes(expectedText),
+    `${filePath} lacks ${expectedText}`,
+  );
 }
 
 function checkXmlSyntax() {
@@ -39,7 +42,10 @@ function checkFonts() {
   for (const family of Object.values(FONT_FAMILIES)) {
     const fileName = `${family}.ttf`;
     const androidCopy = readFileSync(`${ANDROID_DIRECTORY}/assets/fonts/${fileName}`);
-    assert(androidCopy.equals(readFileSync(`mobile/src/assets/fonts/${fileName}`)), `Android's ${fileName} is outdated`);
+    assert(
+      androidCopy.equals(readFileSync(`mobile/src/assets/fonts/${fileName}`)),
+      `Android's ${fileName} is outdated`,
+    );
     assertContains(INFO_PLIST, `<string>${fileName}</string>`);
     assertContains(XCODE_PROJECT, `/* ${fileName} in Resources */,`);
   }
@@ -47,27 +53,41 @@ function checkFonts() {
 
 function checkAndroidResources() {
   const resourcePaths = listFiles(`${ANDROID_DIRECTORY}/res`, /\.\w+$/);
-  const xml = listFiles(ANDROID_DIRECTORY, /\.xml$/).map(readText).join('');
+  const xml = listFiles(ANDROID_DIRECTORY, /\.xml$/)
+    .map(readText)
+    .join('');
   // AppCompat provides the names that start with `abc_`.
   for (const [reference, type, name] of xml.matchAll(/@(\w+)\/(?!abc_)(\w+)/g)) {
     const isFile = resourcePaths.some(filePath => new RegExp(`/${type}[^/]*/${name}\\.`).test(filePath));
-    assert(isFile || xml.includes(`<${type} name="${name}"`), `The Android resource ${reference} does not exist`);
+    assert(
+      isFile || xml.includes(`<${type} name="${name}"`),
+      `The Android resource ${reference} does not exist`,
+    );
   }
 }
 
 function checkXcodeReferences() {
   for (const [, fileName] of readText(XCODE_PROJECT).matchAll(/path = Rafters\/([^;]+);/g))
-    assert(existsSync(`${IOS_DIRECTORY}/${fileName}`), `The Xcode project references the missing file ${fileName}`);
+    assert(
+      existsSync(`${IOS_DIRECTORY}/${fileName}`),
+      `The Xcode project references the missing file ${fileName}`,
+    );
   for (const sourcePath of listFiles(IOS_DIRECTORY, /\.(swift|mm)$/))
     assertContains(XCODE_PROJECT, `/* ${path.basename(sourcePath)} in Sources */,`);
   assertContains(XCODE_PROJECT, '/* PrivacyInfo.xcprivacy in Resources */,');
 }
 
 async function checkStoreRequirements() {
-  const { width, height, hasAlpha } = await sharp(`${IOS_DIRECTORY}/Images.xcassets/AppIcon.appiconset/AppIcon.png`).metadata();
+  const { width, height, hasAlpha } = await sharp(
+    `${IOS_DIRECTORY}/Images.xcassets/AppIcon.appiconset/AppIcon.png`,
+  ).metadata();
   assert.deepEqual({ width, height, hasAlpha }, { width: 1024, height: 1024, hasAlpha: false });
   assertContains(INFO_PLIST, '<key>NSAllowsArbitraryLoads</key><false/>');
-  assert.doesNotMatch(readText(GRADLE_SCRIPT), /release \{[^}]*signingConfigs\.debug/, 'The release build uses the debug key');
+  assert.doesNotMatch(
+    readText(GRADLE_SCRIPT),
+    /release \{[^}]*signingConfigs\.debug/,
+    'The release build uses the debug key',
+  );
 }
 
 export async function checkProjectFiles() {
@@ -77,5 +97,7 @@ export async function checkProjectFiles() {
   checkAndroidResources();
   checkXcodeReferences();
   await checkStoreRequirements();
-  console.log('Project files: XML syntax, identifiers, fonts, references, icon, transport security and signing');
+  console.log(
+    'Project files: XML syntax, identifiers, fonts, references, icon, transport security and signing',
+  );
 }

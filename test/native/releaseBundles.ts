@@ -28,7 +28,10 @@ function buildReleaseBundle(platform: string, buildSettings: Record<string, stri
 
 export function checkApiUrlRequirement() {
   for (const apiUrl of ['', 'http://api.rafters.example'])
-    assert.throws(() => buildReleaseBundle('android', { RAFTERS_API_URL: apiUrl }), /RAFTERS_API_URL must be/);
+    assert.throws(
+      () => buildReleaseBundle('android', { RAFTERS_API_URL: apiUrl }),
+      /RAFTERS_API_URL must be/,
+    );
   console.log('Release bundles: refused without an https:// API address');
 }
 

@@ -42,7 +42,9 @@ export async function capturePurchaseStates({ openApp, captureScreen, member }: 
   const pendingRoute = new Promise<Route>(resolve => void page.route('**/me/purchases', resolve));
   await openPurchases(page);
   await captureScreen(page, 'purchases-loading');
-  await (await pendingRoute).fulfill({ json: { stores: [], entitlement: null, termsUrl: null, privacyPolicyUrl: null } });
+  await (
+    await pendingRoute
+  ).fulfill({ json: { stores: [], entitlement: null, termsUrl: null, privacyPolicyUrl: null } });
   await waitForText(page, "isn't on sale yet");
   await captureScreen(page, 'store-not-configured');
 }

@@ -5,7 +5,7 @@ import {
   useNavigationContainerRef,
   type ParamListBase,
 } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useReceiptSync } from '../screens/Purchases/useReceiptSync';
 import { useServices } from '../services/servicesContext';
 import { useAppSelector } from '../store/hooks';
@@ -22,13 +22,15 @@ export function RootNavigator(): ReactElement | null {
   const baseTheme = useScheme() === 'dark' ? DarkTheme : DefaultTheme;
   const navigation = useNavigationContainerRef<ParamListBase>();
   const [canJoinLeague, setCanJoinLeague] = useState(false);
+  const recordedRouteKey = useRef<string>(undefined);
   useInviteLinks(navigation, canJoinLeague);
   useReceiptSync();
   if (isRestoring) return null;
 
   function handleStateChange(): void {
     const route = navigation.getCurrentRoute();
-    if (route) crashReports.recordNavigation(route.name);
+    if (route && route.key !== recordedRouteKey.current) crashReports.recordNavigation(route.name);
+    recordedRouteKey.current = route?.key;
     setCanJoinLeague(navigation.getRootState()?.routeNames.includes('JoinLeague') ?? false);
   }
 

@@ -41,9 +41,7 @@ export function PurchaseFooter({
           onPress={() => links.openUrl(MANAGEMENT_URLS[entitlement.store])}
         />
       )}
-      {!entitlement?.isActive && !isStoreAvailable && (
-        <Banner message="Supporter isn't on sale yet." />
-      )}
+      {!entitlement?.isActive && !isStoreAvailable && <Banner message="Supporter isn't on sale yet." />}
       {!entitlement?.isActive && isStoreAvailable && (
         <>
           <SubscribeButton

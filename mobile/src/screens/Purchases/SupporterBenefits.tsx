@@ -7,7 +7,11 @@ import { Row, RowText } from '../../components/Layout/Row';
 import { Icon } from '../../components/Text/Icon';
 
 const BENEFITS = [
-  { icon: Sparkles, title: 'A gold ring on your avatar', subtitle: 'In the feed and chat of all your leagues' },
+  {
+    icon: Sparkles,
+    title: 'A gold ring on your avatar',
+    subtitle: 'In the feed and chat of all your leagues',
+  },
   { icon: Heart, title: 'You keep the lights on', subtitle: 'Rafters has no ads' },
   { icon: Scale, title: 'No competitive edge', subtitle: 'Every feature is free for everyone' },
 ];
