@@ -76,3 +76,9 @@ test('fills defensive slots', () => {
     DB: 11,
   });
 });
+
+test('breaks a tie for a flex slot the same way in any order of players', () => {
+  expect(findReplacementPoints({ WR: [10, 4], RB: [10, 6] }, [FLEX])).toEqual(
+    findReplacementPoints({ RB: [10, 6], WR: [10, 4] }, [FLEX]),
+  );
+});

@@ -22,7 +22,12 @@ export function findReplacementPlayers<Player extends RatedPlayer>(
   players: Player[],
   { rosterSlots, teamCount }: LineupSettings,
 ): Map<Position, Player> {
-  const rankedPlayers = players.toSorted((first, second) => second.pointsPerGame - first.pointsPerGame);
+  // A tie for the last flex slot must not depend on the order of `players`.
+  const rankedPlayers = players.toSorted(
+    (first, second) =>
+      second.pointsPerGame - first.pointsPerGame ||
+      POSITIONS.indexOf(first.position) - POSITIONS.indexOf(second.position),
+  );
   const starters = new Set<Player>();
   for (const slot of rosterSlots.toSorted(
     (first, second) => first.positions.length - second.positions.length,

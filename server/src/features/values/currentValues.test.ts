@@ -56,6 +56,12 @@ test('discounts a player on injured reserve at once', () => {
   expect(calculateValue({ player: { injuryStatus: 'IR' }, weeklyPoints: [12] })).toBe(9224);
 });
 
+test('does not price a returning player by his draft round', () => {
+  const draftResults = new Map([['p', { round: 4, rank: 40, roundCount: 4 }]]);
+
+  expect(calculateValue({ weeklyPoints: [12], previousPoints, draftResults })).toBe(10_000);
+});
+
 test.each([
   { draft: 'rookie', roundCount: 4, expectedValue: 2450 },
   { draft: 'startup', roundCount: 25, expectedValue: 7000 },

@@ -52,13 +52,13 @@ function getDraftValue(
   playerId: string,
   draftPosition: number | undefined,
 ): number | null {
-  const { format, lastFinalWeek } = evidence.season;
+  const { format } = evidence.season;
   if (draftPosition) return getDraftPositionValue(format, draftPosition);
 
   const result = evidence.draftResults?.get(playerId);
-  // In the offseason, a returning player's draft may still lie ahead. A rookie is on a roster only after his.
-  const isDraftKnown = lastFinalWeek > 0 || !evidence.previousPoints?.has(playerId);
-  if (!result || !isDraftKnown) return null;
+  // Where rosters carry over, a returning player's pick may be an unmarked keeper, or later than an offseason trade.
+  const isCarriedOver = format !== 'redraft' && evidence.previousPoints?.has(playerId);
+  if (!result || isCarriedOver) return null;
   return format === 'dynasty' && result.roundCount <= MAX_ROOKIE_DRAFT_ROUND_COUNT
     ? getPickValue({ format, round: result.round, yearsAhead: 0 })
     : getDraftPositionValue(format, result.rank);

@@ -58,19 +58,19 @@ export async function storeTradedPlayerValues(
 ): Promise<void> {
   const { year, lastFinalWeek } = evidence.season;
   const seasonProjections = await projections.findSeasonProjections(year);
-  const knewSeasonProjections = ({ executedAt }: TradedPlayer): boolean =>
+  const isAfterProjections = ({ executedAt }: TradedPlayer): boolean =>
     seasonProjections !== null && seasonProjections.modifiedAt <= executedAt;
 
+  const playersByEvidence = groupBy(tradedPlayers, player => `${player.week}:${isAfterProjections(player)}`);
+
   const rows: object[] = [];
-  for (const players of Object.values(
-    groupBy(tradedPlayers, player => `${player.week}:${knewSeasonProjections(player)}`),
-  )) {
+  for (const players of Object.values(playersByEvidence)) {
     const [firstPlayer] = players as [TradedPlayer];
     const weekEvidence: Evidence = {
       ...evidence,
       season: { ...evidence.season, lastFinalWeek: clamp(firstPlayer.week - 1, 0, lastFinalWeek) },
       weekProjections: await projections.findWeekProjections(firstPlayer),
-      seasonProjections: knewSeasonProjections(firstPlayer) ? seasonProjections : null,
+      seasonProjections: isAfterProjections(firstPlayer) ? seasonProjections : null,
     };
     const values = calculateMarketValues(listPlayerOutlooks(weekEvidence), weekEvidence.season);
     for (const { transactionId, playerId } of players) {
