@@ -1,6 +1,7 @@
 import { beforeAll, describe, expect, test } from 'vitest';
 import { ESPN_SET_NAMES, startEspnReplay } from './espnReplay';
 import {
+  defineImportTests,
   importRecordedLeague,
   listExpectedSeasons,
   measureScoringAgreement,
@@ -27,12 +28,7 @@ describe.each(ESPN_SET_NAMES)('%s', setName => {
     imported = await importRecordedLeague(server, 'espn', setName);
   });
 
-  test('imports every recorded season without an error', () => {
-    expect(imported.league.syncError).toBeNull();
-    expect(imported.league.seasons.map(({ year }) => year).sort()).toEqual(
-      expectedSeasons.map(({ year }) => year),
-    );
-  });
+  defineImportTests(() => imported, expectedSeasons);
 
   describe.each(expectedSeasons)('$year', expected => {
     let season;
@@ -88,11 +84,4 @@ describe.each(ESPN_SET_NAMES)('%s', setName => {
       );
     });
   }
-
-  test('changes no league data in a second sync', async () => {
-    const snapshot = await imported.takeSnapshot();
-
-    expect((await imported.syncAllSeasons()).syncState).toBe('idle');
-    expect(await imported.takeSnapshot()).toEqual(snapshot);
-  });
 });

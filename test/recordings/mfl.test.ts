@@ -1,6 +1,7 @@
 import { beforeAll, describe, expect, test } from 'vitest';
 import { MFL_SET_NAMES, startMflReplay } from './mflReplay';
 import {
+  defineImportTests,
   importRecordedLeague,
   listExpectedSeasons,
   measureScoringAgreement,
@@ -23,12 +24,7 @@ describe.each(MFL_SET_NAMES)('%s', setName => {
     }
   });
 
-  test('imports every recorded season without an error', () => {
-    expect(imported.league.syncError).toBeNull();
-    expect(imported.league.seasons.map(({ year }) => year).sort()).toEqual(
-      expectedSeasons.map(({ year }) => year),
-    );
-  });
+  defineImportTests(() => imported, expectedSeasons);
 
   describe.each(expectedSeasons)('$year', expected => {
     let season;
@@ -89,11 +85,4 @@ describe.each(MFL_SET_NAMES)('%s', setName => {
       expect(Math.min(agreement.QB, agreement.RB, agreement.WR, agreement.TE)).toBeGreaterThan(0.95);
     });
   }
-
-  test('changes no league data in a second sync', async () => {
-    const snapshot = await imported.takeSnapshot();
-
-    expect((await imported.syncAllSeasons()).syncState).toBe('idle');
-    expect(await imported.takeSnapshot()).toEqual(snapshot);
-  });
 });

@@ -1,5 +1,5 @@
 import { groupBy, mapValues, memoize, pickBy, round } from 'es-toolkit';
-import { afterAll } from 'vitest';
+import { afterAll, expect, test } from 'vitest';
 import { startSync } from '../../server/src/features/sync/syncJobs';
 import type { FakeHttpServer } from '../fakes/fakeHttpServer';
 import { scoreStatLine } from '../fakes/generator/nflWorld';
@@ -64,6 +64,14 @@ export async function importRecordedLeague(server: TestServer, platform: 'espn' 
       );
       return rows[0];
     },
+    async listUngradedTrades() {
+      const { rows } = await pool.query(
+        `SELECT external_id FROM transactions
+         WHERE league_id = $1 AND type = 'trade' AND (SELECT count(*) FROM trade_sides WHERE trade_id = transactions.id) < 2`,
+        [league.id],
+      );
+      return rows;
+    },
     takeSnapshot: () => takeLeagueSnapshot(pool, league.id),
     async syncAllSeasons() {
       // Without its import history, the sync fetches and upserts every season again.
@@ -72,6 +80,28 @@ export async function importRecordedLeague(server: TestServer, platform: 'espn' 
       return waitForSync(user, league.id);
     },
   };
+}
+
+/** Defines the tests that hold for every recorded league. `getImported` returns the result of `importRecordedLeague`. */
+export function defineImportTests(getImported, expectedSeasons) {
+  test('imports every recorded season without an error', () => {
+    const { syncError, seasons } = getImported().league;
+
+    expect(syncError).toBeNull();
+    expect(seasons.map(({ year }) => year).sort()).toEqual(expectedSeasons.map(({ year }) => year));
+  });
+
+  test('grades every trade', async () => {
+    expect(await getImported().listUngradedTrades()).toEqual([]);
+  });
+
+  test('changes no league data in a second sync', async () => {
+    const { takeSnapshot, syncAllSeasons } = getImported();
+    const snapshot = await takeSnapshot();
+
+    expect((await syncAllSeasons()).syncState).toBe('idle');
+    expect(await takeSnapshot()).toEqual(snapshot);
+  });
 }
 
 /** Returns the share of a 2025 league's weekly scores, by position, that its stored scoring reproduces from Sleeper's stats. */

@@ -11,6 +11,7 @@ export interface SeasonDownload {
   hasFailedRequest(): boolean;
   /** Whether a failed optional request may succeed in a later sync. */
   hasTransientFailure(): boolean;
+  hasRefusedRequest(): boolean;
 }
 
 /** `expectedRequestCount` keeps the progress steady for an adapter that does not start all its requests at once. */
@@ -49,6 +50,7 @@ export function createSeasonDownload(
     trackOptional: (request, fallback) => trackWithFallback(request, fallback, () => true),
     trackIfAvailable: (request, fallback) => trackWithFallback(request, fallback, isPermanentFailure),
     hasFailedRequest: () => failureCodes.length > 0,
+    hasRefusedRequest: () => failureCodes.includes('platform_unauthorized'),
     hasTransientFailure: () => !failureCodes.every(isPermanentFailure),
   };
 }

@@ -92,6 +92,17 @@ test('keeps the stored scoring when the request for the rules fails', async () =
   expect(await takeLeagueSnapshot(server.context.pool, league.id)).toEqual(snapshot);
 });
 
+test.each([
+  ['a guest', false, { syncState: 'idle', seasons: [{ coverage: 'partial' }] }],
+  ['a member', true, { syncErrorCode: 'credentials_expired' }],
+])('handles one export that is refused to %s', async (_description, isPrivate, expectedLeague) => {
+  mfl.overrideResponses(/TYPE=transactions/, createJsonHandler({ error: 'API requires logged in user' }));
+
+  const { league } = await linkFakeLeague(server, 'mfl', { isPrivate, lastFinalWeek: 1 });
+
+  expect(league).toMatchObject(expectedLeague);
+});
+
 test('resumes after a restart without downloading a finished season again', async () => {
   const { user, leagueId } = await startStalledImport();
 

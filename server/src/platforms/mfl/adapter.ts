@@ -1,6 +1,7 @@
 import type { PlatformLeague } from '@rafters/contracts/linking';
 import PQueue from 'p-queue';
 import type { PlatformAccess, PlatformAdapter, SeasonFetchOptions } from '../platformAdapter';
+import { createPlatformError } from '../platformError';
 import type { SeasonData } from '../seasonData';
 import { createSeasonDownload } from '../seasonDownload';
 import { listExternalPlayerIds } from '../seasonPlayers';
@@ -35,11 +36,14 @@ export function createMflAdapter(clients: MflClients): PlatformAdapter {
   async function fetchSeasonData(
     api: MflApi,
     leagueSeason: LeagueSeason,
-    now: Date,
+    { now, credentials }: PlatformAccess,
     options: SeasonFetchOptions,
   ): Promise<SeasonData> {
     const download = createSeasonDownload(options.reportProgress, TRACKED_REQUEST_COUNT);
     const season = mapSeason(await downloadSeason(api, download, leagueSeason, now));
+    // A league can be public but for some exports. With an expired cookie, those would be missing in every sync.
+    if (credentials && season.status !== 'complete' && download.hasRefusedRequest())
+      throw createPlatformError('mfl', 'platform_unauthorized', `season ${formatSeasonKey(leagueSeason)}`);
     const players = await describePlayers(
       { api, cache, download },
       leagueSeason,
@@ -76,7 +80,7 @@ export function createMflAdapter(clients: MflClients): PlatformAdapter {
           fetchData: options =>
             queue.add(async () => {
               const leagueSeason = key === newest ? newest : await fetchLeagueSeason(api, key);
-              return fetchSeasonData(api, leagueSeason, access.now, options);
+              return fetchSeasonData(api, leagueSeason, access, options);
             }),
         };
       }

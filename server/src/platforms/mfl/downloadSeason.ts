@@ -68,14 +68,20 @@ export async function downloadSeason(
     ? download.trackRequired(resultsRequest)
     : download.trackOptional(resultsRequest, []));
 
+  async function getCompletedWeek(): Promise<number> {
+    if (isPast) return LAST_WEEK;
+    const lastDecidedWeek = getLastWeekWithWinner(results);
+    return hasStarted
+      ? download.trackOptional(api.fetchCompletedWeek(year), lastDecidedWeek)
+      : lastDecidedWeek;
+  }
+
   return {
     year,
     league,
     hasStarted,
     results,
-    completedWeek: isPast
-      ? LAST_WEEK
-      : await download.trackOptional(api.fetchCompletedWeek(year), getLastWeekWithWinner(results)),
+    completedWeek: await getCompletedWeek(),
     rules: await download.trackIfAvailable(fetchList('rules', rulesSchema), []),
     standings: await download.trackIfAvailable(fetchList('leagueStandings', standingsSchema), []),
     transactions: await fetchOptionalList('transactions', transactionsSchema),
