@@ -12,7 +12,7 @@ const APPEARANCES = {
   secondary: { className: 'border border-outlineEmphasis bg-primaryTint', color: 'foreground' },
   destructive: { className: 'bg-destructive', color: 'onPrimary' },
   plain: { className: 'bg-transparent', color: 'foreground' },
-  disabled: { className: 'bg-cardRaised', color: 'foregroundMuted' },
+  disabled: { className: 'border border-outlineEmphasis bg-cardRaised', color: 'foregroundMuted' },
 } satisfies Record<string, { className: string; color: ColorToken }>;
 
 export interface ButtonProps {

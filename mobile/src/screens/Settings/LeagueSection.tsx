@@ -12,7 +12,7 @@ import { SettingsRow } from '../../components/Layout/SettingsRow';
 import { InviteSheet } from '../../components/Sheet/InviteSheet';
 import { AppText } from '../../components/Text/AppText';
 import { SectionLabel } from '../../components/Text/SectionLabel';
-import { useCachedLeague, useListLeaguesQuery } from '../../store/api/leaguesApi';
+import { useGetLeagueQuery, useListLeaguesQuery } from '../../store/api/leaguesApi';
 import { formatInviteCode } from '../../utils/formatText';
 import { ExportRow } from './ExportRow';
 import { ResyncRow } from './ResyncRow';
@@ -20,7 +20,7 @@ import { UnlinkRow } from './UnlinkRow';
 
 function MemberRows({ leagueId }: { leagueId: string }): ReactElement | null {
   const navigation = useNavigation();
-  const league = useCachedLeague(leagueId);
+  const league = useGetLeagueQuery({ leagueId }).currentData;
   const [isInviting, setIsInviting] = useState(false);
   if (!league) return null;
   const isCommissioner = league.role === 'commissioner';

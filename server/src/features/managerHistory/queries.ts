@@ -20,7 +20,7 @@ export function listMerges(database: Database, leagueId: string): Promise<Stored
   return queryRows(
     database,
     `SELECT source.id AS source_manager_id, source.team_name AS source_name,
-       target.id AS target_manager_id, target.team_name AS target_name
+       target.id AS target_manager_id, coalesce(target.owner_name, target.team_name) AS target_name
      FROM managers AS source JOIN managers AS target ON target.id = source.merged_into_id
      WHERE source.league_id = $1
      ORDER BY source.color_index`,
