@@ -30,10 +30,11 @@ CREATE TABLE trade_sides (
 CREATE INDEX ON trade_sides (league_id, year);
 CREATE INDEX ON trade_sides (manager_id);
 
--- `roster` is a ValuedRoster. Only the teams of the newest season have a row.
+-- `roster_json` is a ValuedRoster, as text so that it can be sent without parsing.
+-- Only the teams of the newest season have a row.
 CREATE TABLE valued_rosters (
   team_id uuid PRIMARY KEY REFERENCES teams ON DELETE CASCADE,
   league_id uuid NOT NULL REFERENCES leagues ON DELETE CASCADE,
-  roster jsonb NOT NULL
+  roster_json text NOT NULL
 );
 CREATE INDEX ON valued_rosters (league_id);

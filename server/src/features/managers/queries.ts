@@ -49,7 +49,7 @@ export function findManagerProfile(
     database,
     `SELECT id AS manager_id, team_name AS name, avatar_url, color_index, owner_name,
        ARRAY(SELECT year FROM league_titles WHERE league_id = $1 AND champion_manager_id = managers.id ORDER BY year) AS title_years,
-       (SELECT roster -> 'assets' FROM valued_rosters JOIN teams ON teams.id = team_id
+       (SELECT roster_json::json -> 'assets' FROM valued_rosters JOIN teams ON teams.id = team_id
         WHERE league_id = $1 AND manager_id = managers.id LIMIT 1) AS roster,
        (SELECT coalesce(json_agg(json_build_object(
           'year', year, 'status', status, 'teamName', name, 'wins', wins, 'losses', losses, 'ties', ties,

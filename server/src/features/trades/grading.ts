@@ -55,7 +55,11 @@ async function storeRosters(
   leagueId: string,
   rosters: ValuedRoster[],
 ): Promise<void> {
-  const rows = rosters.map(roster => ({ teamId: roster.teamId, leagueId, roster }));
+  const rows = rosters.map(roster => ({
+    teamId: roster.teamId,
+    leagueId,
+    rosterJson: JSON.stringify(roster),
+  }));
   await executeStatement(
     transaction,
     'DELETE FROM valued_rosters WHERE league_id = $1 AND team_id <> ALL($2)',

@@ -1,11 +1,5 @@
 import type { LedgerEntry } from '@rafters/contracts/managers';
-import type {
-  RosterMove,
-  TraderTotal,
-  TradeSummary,
-  TransactionListQuery,
-  ValuedRoster,
-} from '@rafters/contracts/trades';
+import type { RosterMove, TraderTotal, TradeSummary, TransactionListQuery } from '@rafters/contracts/trades';
 import { queryColumn, queryRows, type Database } from '../../database/query';
 
 /** Returns the league's trades among `tradeIds`, newest first. Unknown ids are left out. */
@@ -112,10 +106,11 @@ export function listRosterMoves(
   );
 }
 
-export function listValuedRosters(database: Database, leagueId: string): Promise<ValuedRoster[]> {
+/** Returns the JSON of each `ValuedRoster`, by team name. */
+export function listSerializedRosters(database: Database, leagueId: string): Promise<string[]> {
   return queryColumn(
     database,
-    `SELECT roster FROM valued_rosters WHERE league_id = $1 ORDER BY roster ->> 'name', team_id`,
+    'SELECT roster_json FROM valued_rosters JOIN teams ON teams.id = team_id WHERE league_id = $1 ORDER BY name, id',
     [leagueId],
   );
 }

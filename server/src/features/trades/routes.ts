@@ -5,9 +5,15 @@ import type { Routers } from '../../feature';
 import { requireFound } from '../../http/apiError';
 import { parseId, parseInput } from '../../http/input';
 import { countComments } from '../feed/commentQueries';
-import { listRosterMoves, listTraderTotals, listTrades, listTradesByIds, listValuedRosters } from './queries';
+import {
+  listRosterMoves,
+  listSerializedRosters,
+  listTraderTotals,
+  listTrades,
+  listTradesByIds,
+} from './queries';
 
-export const PAGE_SIZE = 20;
+export const PAGE_SIZE = 12;
 
 /** `rows` has one row more than a page if another page follows. */
 function toPage<Row extends { id: string }>(rows: Row[]): Page<Row> {
@@ -43,6 +49,7 @@ export function registerRoutes(routers: Routers, { pool }: Context): void {
   });
 
   routers.member.get('/rosters', async (_request, response) => {
-    response.json({ items: await listValuedRosters(pool, response.locals.access.leagueId) });
+    const rosters = await listSerializedRosters(pool, response.locals.access.leagueId);
+    response.type('json').send(`{"items":[${rosters.join()}]}`);
   });
 }
