@@ -37,7 +37,7 @@ export interface BlockedUser {
   userId: string;
   displayName: string | null;
   avatarUrl: string | null;
-  /** Their team in the newest league that both users are in, if any. */
+  /** Their team in the league where they were blocked, if any. */
   teamName: string | null;
   blockedAt: string;
 }

@@ -1,11 +1,14 @@
 CREATE TABLE user_blocks (
   blocker_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
   blocked_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  -- The blocked user's team in the league where the block was made, which is the name that the blocker knows.
+  manager_id uuid REFERENCES managers ON DELETE SET NULL,
   created_at timestamptz NOT NULL,
   PRIMARY KEY (blocker_id, blocked_id),
   CHECK (blocker_id <> blocked_id)
 );
 CREATE INDEX ON user_blocks (blocked_id);
+CREATE INDEX ON user_blocks (manager_id);
 
 CREATE TABLE reports (
   league_id uuid NOT NULL REFERENCES leagues ON DELETE CASCADE,

@@ -31,7 +31,7 @@ function BlockedUserRow({
     <Row>
       <Avatar subject={{ name, avatarUrl }} />
       <RowText
-        title={joinDetails(name, teamName)}
+        title={joinDetails(teamName, name)}
         subtitle={
           <>
             Blocked <TimeAgo time={blockedAt} />

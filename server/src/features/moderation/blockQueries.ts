@@ -1,18 +1,14 @@
 import type { BlockedUser } from '@rafters/contracts/moderation';
 import { executeStatement, queryColumn, queryRows, type Database } from '../../database/query';
+import type { LeagueAccess } from '../leagues/access';
 
 /** Returns the users that `blockerId` has blocked, newest first. */
 export function listBlockedUsers(database: Database, blockerId: string): Promise<BlockedUser[]> {
   return queryRows(
     database,
-    `SELECT users.id AS user_id, display_name, avatar_url, user_blocks.created_at AS blocked_at,
-       (SELECT team_name
-        FROM memberships AS blocked
-        JOIN memberships AS blocker USING (league_id)
-        JOIN managers ON managers.id = blocked.manager_id
-        WHERE blocked.user_id = users.id AND blocker.user_id = $1
-        ORDER BY blocked.joined_at DESC LIMIT 1)
+    `SELECT users.id AS user_id, display_name, users.avatar_url, user_blocks.created_at AS blocked_at, team_name
      FROM user_blocks JOIN users ON users.id = blocked_id
+     LEFT JOIN managers ON managers.id = manager_id
      WHERE blocker_id = $1 ORDER BY blocked_at DESC, user_id`,
     [blockerId],
   );
@@ -25,14 +21,16 @@ export function listBlockerIds(database: Database, blockedId: string): Promise<s
 
 export async function insertBlock(
   database: Database,
-  blockerId: string,
+  { leagueId, userId }: LeagueAccess,
   blockedId: string,
   now: Date,
 ): Promise<void> {
   await executeStatement(
     database,
-    'INSERT INTO user_blocks (blocker_id, blocked_id, created_at) VALUES ($1, $2, $3) ON CONFLICT DO NOTHING',
-    [blockerId, blockedId, now],
+    `INSERT INTO user_blocks (blocker_id, blocked_id, manager_id, created_at)
+     VALUES ($2, $3, (SELECT manager_id FROM memberships WHERE league_id = $1 AND user_id = $3), $4)
+     ON CONFLICT DO NOTHING`,
+    [leagueId, userId, blockedId, now],
   );
 }
 

@@ -37,10 +37,10 @@ export async function reportContent(
 /** Blocks a user whom the blocker knows from this league. The block holds in every league. */
 export async function blockUser(
   { pool, clock }: Context,
-  { leagueId, userId }: LeagueAccess,
+  access: LeagueAccess,
   blockedId: string,
 ): Promise<void> {
-  if (blockedId === userId) throw new ApiError(409, 'own_account', "You can't block yourself.");
-  if (!(await isMemberOrAuthor(pool, leagueId, blockedId))) throw createNotFoundError('member');
-  await insertBlock(pool, userId, blockedId, clock.getNow());
+  if (blockedId === access.userId) throw new ApiError(409, 'own_account', "You can't block yourself.");
+  if (!(await isMemberOrAuthor(pool, access.leagueId, blockedId))) throw createNotFoundError('member');
+  await insertBlock(pool, access, blockedId, clock.getNow());
 }
