@@ -6,7 +6,7 @@ const rootDir = path.resolve(__dirname, '../..');
 const UNCOMPILED_PACKAGES = [
   '@?react-native',
   '@react-navigation',
-  '@sentry/react-native',
+  '@sentry',
   'standard-navigation',
   '@shopify/flash-list',
   'gifted-charts-core',
