@@ -51,10 +51,10 @@ export const {
   useStartSyncMutation,
 } = leaguesApi;
 
-/** Returns the league that League Home has loaded. It makes a request only if nothing is cached. */
+/** Returns the league that League Home has loaded. It makes a request only if no screen has fetched it. */
 export function useCachedLeague(leagueId: string): League | undefined {
-  return useGetLeagueQuery(
-    { leagueId },
-    { refetchOnMountOrArgChange: false, selectFromResult: ({ currentData }) => ({ currentData }) },
-  ).currentData;
+  // An entry restored from storage has no `requestId`, and `league:update` does not reach it until it is fetched.
+  const { currentData, isFetched } = leaguesApi.endpoints.getLeague.useQueryState({ leagueId }, { selectFromResult: ({ currentData, requestId }) => ({ currentData, isFetched: Boolean(requestId) }) });
+  leaguesApi.endpoints.getLeague.useQuerySubscription({ leagueId }, { refetchOnMountOrArgChange: !isFetched });
+  return currentData;
 }
