@@ -2,7 +2,7 @@ import type { Pool } from 'pg';
 import type { Logger } from 'pino';
 import type { Clock } from './clock';
 import type { Configuration } from './configuration';
-import type { RecalculationStep } from './feature';
+import type { Feature } from './feature';
 import type { PushGateway, PushGatewayFactory } from './features/notifications/pushGateway';
 import type { RateLimiter } from './http/rateLimiter';
 import type { JobQueue } from './jobs/jobQueue';
@@ -31,7 +31,7 @@ export interface Context extends ServerDependencies {
   realtime: Realtime;
   pushGateway: PushGateway;
   rateLimiter: RateLimiter;
-  recalculationSteps: RecalculationStep[];
+  features: Feature[];
   /** Aborted when the server starts to shut down. */
   shutdownSignal: AbortSignal;
 }

@@ -1,63 +1,33 @@
-import { once, setMaxListeners } from 'node:events';
+import { once } from 'node:events';
 import http from 'node:http';
 import type { AddressInfo } from 'node:net';
 import express from 'express';
-import type { Context, ServerDependencies } from './context';
+import type { ServerDependencies } from './context';
+import { createContext, type OpenContext } from './createContext';
 import type { Routers } from './feature';
-import { FEATURES } from './features';
-import { createRateLimiter } from './http/rateLimiter';
 import { mountRouters } from './http/routers';
-import { createRealtime } from './realtime/realtime';
 
-export interface RunningServer {
+export interface RunningServer extends OpenContext {
   url: string;
-  context: Context;
   routers: Routers;
-  /** Finishes running requests and jobs. The pool stays open for its owner to end. */
-  stop(): Promise<void>;
 }
 
-/** Starts the REST API, the socket server and the job workers on a migrated database. */
+/** Starts the REST API, the socket server and the job queue on a migrated database. */
 export async function createServer(dependencies: ServerDependencies): Promise<RunningServer> {
-  const { configuration, jobs, pool } = dependencies;
+  const { configuration, jobs } = dependencies;
   const app = express();
   const httpServer = http.createServer(app);
-  const shutdown = new AbortController();
-  // Every platform request in flight listens to this signal.
-  setMaxListeners(Infinity, shutdown.signal);
-
-  const realtime = createRealtime(httpServer, dependencies);
-  const context: Context = {
-    ...dependencies,
-    realtime,
-    pushGateway: dependencies.createPushGateway({ ...dependencies, realtime }),
-    rateLimiter: createRateLimiter(pool),
-    recalculationSteps: FEATURES.flatMap(feature => feature.recalculateLeague ?? []),
-    shutdownSignal: shutdown.signal,
-  };
+  const { context, stop } = createContext(dependencies, httpServer);
 
   const routers = mountRouters(app, context);
-  for (const feature of FEATURES) {
+  for (const feature of context.features) {
     feature.registerRoutes?.(routers, context);
     feature.registerSocketHandlers?.(context);
   }
-  await jobs.start(
-    FEATURES.flatMap(feature => feature.jobs ?? []),
-    context,
-  );
+  await jobs.start(context);
 
   httpServer.listen(configuration.PORT, configuration.HOST);
   await once(httpServer, 'listening');
   const { port } = httpServer.address() as AddressInfo;
-
-  return {
-    url: `http://${configuration.HOST}:${port}`,
-    context,
-    routers,
-    async stop() {
-      shutdown.abort();
-      await jobs.stop();
-      await realtime.close();
-    },
-  };
+  return { url: `http://${configuration.HOST}:${port}`, context, routers, stop };
 }

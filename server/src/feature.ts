@@ -30,6 +30,8 @@ export interface Feature {
   registerRoutes?(routers: Routers, context: Context): void;
   registerSocketHandlers?(context: Context): void;
   jobs?: Job<object>[];
-  /** Runs after each sync, in the order of `FEATURES`. */
+  /** Runs after each sync, concurrently with those of other features. */
   recalculateLeague?: RecalculationStep;
+  /** The features whose `recalculateLeague` must finish first. */
+  recalculatesAfter?: Feature[];
 }

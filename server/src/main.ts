@@ -1,19 +1,19 @@
 import { fileURLToPath } from 'node:url';
-import { pino } from 'pino';
 import { parseConfiguration } from './configuration';
 import { createServer } from './createServer';
 import { migrateDatabase } from './database/migrations';
 import { createDependencies } from './dependencies';
+import { createThreadedJobQueue } from './jobs/threadedJobQueue';
+import { createProcessLogger } from './processLogger';
 
 const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../migrations', import.meta.url));
 
 async function main(): Promise<void> {
-  const logger = pino();
-  // pg-boss leaves some of its timers' queries unawaited. A database outage must not end the process.
-  process.on('unhandledRejection', error => logger.error({ err: error }, 'Unhandled rejection'));
+  const logger = createProcessLogger();
   const dependencies = await createDependencies(parseConfiguration(process.env), logger);
   await migrateDatabase(dependencies.pool, MIGRATIONS_DIRECTORY);
-  const server = await createServer(dependencies);
+  const jobs = createThreadedJobQueue(dependencies.pool, new URL('jobThread.js', import.meta.url));
+  const server = await createServer({ ...dependencies, jobs });
 
   for (const signal of ['SIGINT', 'SIGTERM']) {
     process.once(signal, async () => {

@@ -5,7 +5,7 @@ import { createServer, type RunningServer } from '../../server/src/createServer'
 import { migrateDatabase } from '../../server/src/database/migrations';
 import { createDependencies } from '../../server/src/dependencies';
 import { startSync } from '../../server/src/features/sync/syncJobs';
-import type { JobQueue } from '../../server/src/jobs/jobQueue';
+import { createJobQueue } from '../../server/src/jobs/jobQueue';
 import { createPlatforms } from '../../server/src/platforms';
 import type { RequestPolicy } from '../../server/src/platforms/platformClient';
 import { FAKE_REQUEST_POLICY, startFakePlatforms } from '../fakes/fakePlatforms';
@@ -28,18 +28,6 @@ export interface TestServerOptions {
 
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
 export type TestLeague = Awaited<ReturnType<TestServer['createLeague']>>;
-
-/** Cron follows the system clock, so tests run scheduled jobs themselves: `job.run(server.context, {})`. */
-function withoutSchedules(queue: JobQueue): JobQueue {
-  return {
-    ...queue,
-    start: (jobs, context) =>
-      queue.start(
-        jobs.map(job => ({ ...job, cron: undefined })),
-        context,
-      ),
-  };
-}
 
 /** Starts the real server on a temporary database, with the fake platforms, a loopback SMTP server and a manual clock. */
 export async function startTestServer(options: TestServerOptions = {}) {
@@ -73,7 +61,8 @@ export async function startTestServer(options: TestServerOptions = {}) {
         ...options.requestPolicy,
       }),
       clock,
-      jobs: withoutSchedules(dependencies.jobs),
+      // Cron follows the system clock, so tests run scheduled jobs themselves: `job.run(server.context, {})`.
+      jobs: createJobQueue(dependencies.pool, dependencies.logger, { schedule: false }),
       ...options.dependencies,
     });
     const newInstance = {

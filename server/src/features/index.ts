@@ -26,7 +26,6 @@ import { tradesFeature } from './trades';
 import { valuesFeature } from './values';
 import { vaultFeature } from './vault';
 
-/** A feature's `recalculateLeague` may read what the features before it have stored. */
 export const FEATURES: Feature[] = [
   authFeature,
   accountFeature,

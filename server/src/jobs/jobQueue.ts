@@ -24,14 +24,31 @@ export interface Job<Payload extends object = Record<string, never>> {
 }
 
 export interface JobQueue {
-  start(jobs: Job<object>[], context: Context): Promise<void>;
+  /** Starts running the jobs of `context.features`. */
+  start(context: Context): Promise<void>;
+  /** Makes the idle workers of `jobName` look for a run now, rather than at their next poll. */
+  wakeWorkers(jobName: string): void;
   /** Queues a run, unless one with the same `payload` is already waiting. */
   sendJob<Payload extends object>(job: Job<Payload>, payload: Payload, delaySeconds?: number): Promise<void>;
   stop(): Promise<void>;
 }
 
-export function createJobQueue(pool: Pool, logger: Logger): JobQueue {
-  const boss = new PgBoss({ db: { executeSql: (sql, values) => pool.query(sql, values) } });
+export function createBoss(pool: Pool, options?: PgBoss.ConstructorOptions): PgBoss {
+  return new PgBoss({ db: { executeSql: (sql, values) => pool.query(sql, values) }, ...options });
+}
+
+export async function insertJob(
+  boss: PgBoss,
+  jobName: string,
+  payload: object,
+  delaySeconds = 0,
+): Promise<void> {
+  await boss.send(jobName, payload, { singletonKey: JSON.stringify(payload), startAfter: delaySeconds });
+}
+
+/** Runs the jobs in the calling thread. */
+export function createJobQueue(pool: Pool, logger: Logger, options?: PgBoss.ConstructorOptions): JobQueue {
+  const boss = createBoss(pool, options);
   boss.on('error', error => logger.error({ err: error }, 'Job queue error'));
   /** An event named after a job wakes that job's idle workers. */
   const wakeUps = new EventEmitter();
@@ -41,11 +58,6 @@ export function createJobQueue(pool: Pool, logger: Logger): JobQueue {
 
   function wakeAllWorkers(): void {
     wakeUps.eventNames().forEach(jobName => wakeUps.emit(jobName));
-  }
-
-  async function sendJob(job: Job<object>, payload: object, delaySeconds = 0): Promise<void> {
-    await boss.send(job.name, payload, { singletonKey: JSON.stringify(payload), startAfter: delaySeconds });
-    wakeUps.emit(job.name);
   }
 
   /** Returns false if no run of `job` is waiting. */
@@ -74,8 +86,13 @@ export function createJobQueue(pool: Pool, logger: Logger): JobQueue {
   }
 
   return {
-    sendJob,
-    async start(jobs, context) {
+    wakeWorkers: jobName => wakeUps.emit(jobName),
+    async sendJob(job, payload, delaySeconds) {
+      await insertJob(boss, job.name, payload, delaySeconds);
+      wakeUps.emit(job.name);
+    },
+    async start(context) {
+      const jobs = context.features.flatMap(feature => feature.jobs ?? []);
       await boss.start();
       // All queues exist before any worker starts, because jobs send other jobs.
       for (const { name } of jobs) {
@@ -89,9 +106,9 @@ export function createJobQueue(pool: Pool, logger: Logger): JobQueue {
         });
       }
       for (const job of jobs) {
+        if (job.runsAtStartup) await insertJob(boss, job.name, {});
         workers.push(...range(job.workerCount ?? 1).map(() => runWorker(job, context)));
         if (job.cron) await boss.schedule(job.name, job.cron);
-        if (job.runsAtStartup) await sendJob(job, {});
       }
       pollTimer = setInterval(wakeAllWorkers, POLL_INTERVAL_MS);
     },

@@ -54,7 +54,13 @@ export const {
 /** Returns the league that League Home has loaded. It makes a request only if no screen has fetched it. */
 export function useCachedLeague(leagueId: string): League | undefined {
   // An entry restored from storage has no `requestId`, and `league:update` does not reach it until it is fetched.
-  const { currentData, isFetched } = leaguesApi.endpoints.getLeague.useQueryState({ leagueId }, { selectFromResult: ({ currentData, requestId }) => ({ currentData, isFetched: Boolean(requestId) }) });
-  leaguesApi.endpoints.getLeague.useQuerySubscription({ leagueId }, { refetchOnMountOrArgChange: !isFetched });
+  const { currentData, isFetched } = leaguesApi.endpoints.getLeague.useQueryState(
+    { leagueId },
+    { selectFromResult: ({ currentData, requestId }) => ({ currentData, isFetched: Boolean(requestId) }) },
+  );
+  leaguesApi.endpoints.getLeague.useQuerySubscription(
+    { leagueId },
+    { refetchOnMountOrArgChange: !isFetched },
+  );
   return currentData;
 }

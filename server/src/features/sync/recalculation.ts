@@ -1,7 +1,19 @@
+import { memoize } from 'es-toolkit';
 import type { Context } from '../../context';
 import { executeStatement, queryOptionalRow } from '../../database/query';
-import type { LeagueChange } from '../../feature';
+import type { Feature, LeagueChange } from '../../feature';
 import { refreshManagers } from '../importer/managers';
+
+async function runSteps(context: Context, change: LeagueChange): Promise<void> {
+  const runStepOnce = memoize(async ({ recalculatesAfter = [], ...feature }: Feature): Promise<void> => {
+    await Promise.all(recalculatesAfter.map(runStepOnce));
+    await feature.recalculateLeague?.(context, change);
+  });
+  const steps = context.features.map(runStepOnce);
+  // A failure is thrown only when no step is running, because the caller then releases the lock.
+  await Promise.allSettled(steps);
+  await Promise.all(steps);
+}
 
 /** Runs every feature's `recalculateLeague`, if the league has a season. The caller holds the league's sync lock. */
 export async function recalculateLeague(context: Context, leagueId: string): Promise<void> {
@@ -16,7 +28,7 @@ export async function recalculateLeague(context: Context, leagueId: string): Pro
   if (!change) return;
 
   await refreshManagers(pool, leagueId);
-  for (const runStep of context.recalculationSteps) await runStep(context, change);
+  await runSteps(context, change);
   await executeStatement(pool, 'UPDATE seasons SET needs_recalculation = false WHERE id = ANY($1)', [
     change.changedSeasonIds,
   ]);
