@@ -1,4 +1,4 @@
-import { mapKeys, memoize, snakeCase } from 'es-toolkit';
+import { memoize, snakeCase } from 'es-toolkit';
 import { executeStatement, type Database } from './query';
 
 // Table and column names come from source code. Values travel as one JSON parameter.
@@ -10,7 +10,15 @@ function listColumns(row: object): string[] {
 }
 
 function serializeRows(rows: object[]): string {
-  return JSON.stringify(rows.map(row => mapKeys(row, (_value, name) => toColumnName(name))));
+  const names = Object.keys(rows[0] ?? {}).map(property => ({ property, column: toColumnName(property) }));
+  return JSON.stringify(
+    rows.map(row => {
+      const columnValues: Record<string, unknown> = {};
+      for (const { property, column } of names)
+        columnValues[column] = (row as Record<string, unknown>)[property];
+      return columnValues;
+    }),
+  );
 }
 
 function buildInsert(table: string, columns: string[]): string {

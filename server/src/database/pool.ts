@@ -20,6 +20,8 @@ export function createPool(databaseUrl: string, logger: Logger, options: pg.Pool
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     types: createTypeParsers(),
+    // Compiling a query takes longer than running any of ours.
+    options: '-c jit=off',
     ...options,
   });
   // A lost connection emits `error`, which ends the process unless it has a listener. The pool replaces the connection.

@@ -44,11 +44,13 @@ async function storeLineups(
   );
   const rows = teamWeeks.flatMap(({ teamId, week, lineup }) => {
     const entries = lineup.map(entry => ({
-      ...entry,
       seasonId,
       week,
       teamId: ids.getTeamId(teamId),
       playerId: ids.getPlayerId(entry.playerId),
+      points: entry.points,
+      isStarter: entry.isStarter,
+      slotIndex: entry.slotIndex,
     }));
     return uniqBy(entries, entry => entry.playerId);
   });

@@ -1,3 +1,4 @@
+import { memoize, noop } from 'es-toolkit';
 import type { PlatformAdapter, PlatformSeason, SeasonReference } from '../platformAdapter';
 import type { PlatformClient } from '../platformClient';
 import { createSleeperApi, type SleeperApi } from './api';
@@ -45,6 +46,7 @@ async function* listSeasons(
   const newestLeague = await findNewestSeason(api, await api.getLeague(externalLeagueId));
   let leagueId: string | null = newestLeague.league_id;
   let laterYear = Infinity;
+  const findLeagueOnce = memoize(api.findLeague);
 
   while (leagueId !== null) {
     const known = knownSeasons.find(season => season.externalSeasonId === leagueId);
@@ -58,8 +60,10 @@ async function* listSeasons(
     }
 
     // A deleted season ends the chain, and so does a link that does not lead to an earlier year.
-    const league: SleeperLeague | null = fetchedLeague ?? (await api.findLeague(leagueId));
+    const league: SleeperLeague | null = fetchedLeague ?? (await findLeagueOnce(leagueId));
     if (!league || league.season >= laterYear) return;
+    // The chain sets the pace of an import, so its next request goes ahead of this season's.
+    if (!known && league.previous_league_id) findLeagueOnce(league.previous_league_id).catch(noop);
     yield createPlatformSeason(api, { year: league.season, externalSeasonId: leagueId }, league);
     [leagueId, laterYear] = [league.previous_league_id, league.season];
   }
