@@ -14,12 +14,15 @@ import { calculateMarketValues, getMarket, type MarketValue } from './marketValu
 import { listPlayerOutlooks, type Evidence } from './outlooks';
 import { getDraftResults, replaceCurrentValues } from './queries';
 import { listUnsettledTradedPlayers, storeTradedPlayerValues } from './tradedPlayers';
-import { getTradePremiums, refitTradePremiums } from './tradePremiums';
+import { getTradePremiums, listMarketLeagueIds, refitTradePremiums } from './tradePremiums';
+
+/** In a larger market one more league hardly moves a price, so its trades wait for the weekly fit. */
+const MAX_LEAGUE_COUNT_FOR_FIT = 200;
 
 export interface RecalculationOptions {
   /** If false, only the league's own data is read, which is several times faster. */
   usesNflData: boolean;
-  /** Whether to refit the premiums of the league's market first. */
+  /** Whether to refit the premiums of the league's market first, if that market is small. */
   includesFit: boolean;
 }
 
@@ -119,7 +122,8 @@ export function recalculateValues(
     const calculatedAt = clock.getNow();
     await upsertRows(transaction, 'league_valuations', ['league_id'], [{ leagueId, market, calculatedAt }]);
     await storeValuesAtTrades(valuation);
-    if (includesFit) await refitTradePremiums(transaction, market, calculatedAt);
+    if (includesFit && (await listMarketLeagueIds(transaction, market)).length <= MAX_LEAGUE_COUNT_FOR_FIT)
+      await refitTradePremiums(transaction, market, calculatedAt);
     await storeStats(valuation, await storeCurrentValues(valuation, currentSeason));
   });
 }

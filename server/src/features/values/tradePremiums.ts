@@ -24,6 +24,14 @@ interface StoredTrade extends Omit<PricedTrade, 'assets'> {
   assets: StoredAsset[];
 }
 
+export function listMarketLeagueIds(database: Database, market: Market): Promise<string[]> {
+  return queryColumn(
+    database,
+    'SELECT league_id FROM league_valuations WHERE market = $1 ORDER BY league_id',
+    [market],
+  );
+}
+
 function listRecentTrades(database: Database, leagueIds: string[], now: Date): Promise<StoredTrade[]> {
   return queryRows(
     database,
@@ -53,11 +61,7 @@ function priceAsset(asset: StoredAsset, format: LeagueFormat): PricedAsset | nul
 
 /** Returns the recent trades of `market` whose assets all have a price, each once however often its league is linked. */
 async function listPricedTrades(database: Database, market: Market, now: Date): Promise<PricedTrade[]> {
-  const leagueIds = await queryColumn<string>(
-    database,
-    'SELECT league_id FROM league_valuations WHERE market = $1 ORDER BY league_id',
-    [market],
-  );
+  const leagueIds = await listMarketLeagueIds(database, market);
   const tradesByKey = new Map<string, PricedTrade>();
   for (const batch of chunk(leagueIds, LEAGUES_PER_QUERY)) {
     for (const { tradeKey, leagueKey, ageDays, format, ...trade } of await listRecentTrades(
