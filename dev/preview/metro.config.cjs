@@ -2,7 +2,7 @@ const path = require('node:path');
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 
 module.exports = mergeConfig(getDefaultConfig(__dirname), {
-  watchFolders: ['node_modules', 'contracts', 'mobile', 'test/fakes'].map(directory =>
+  watchFolders: ['node_modules', 'contracts', 'mobile', 'test'].map(directory =>
     path.resolve(__dirname, '../..', directory),
   ),
   reporter: { update() {} },

@@ -82,3 +82,9 @@ CREATE TABLE season_recaps (
   team_ids_by_finish uuid[] NOT NULL,
   recap jsonb NOT NULL
 );
+
+-- `board` is sent as it is stored.
+CREATE TABLE draft_boards (
+  season_id uuid PRIMARY KEY REFERENCES seasons ON DELETE CASCADE,
+  board text NOT NULL
+);

@@ -32,7 +32,7 @@ async function addMember(league) {
   return member;
 }
 
-async function reconnect(user, league, signInFields) {
+async function reconnectLeague(user, league, signInFields) {
   const signInId = await signInToPlatform(user, league.platform, signInFields);
   return user.put(`/leagues/${league.id}/credentials`, { signInId });
 }
@@ -84,7 +84,7 @@ describe.each(['espn', 'mfl'] as const)('%s', platform => {
     const { league, fake } = await createExpiredLeague(platform);
     const member = await addMember(league);
 
-    await reconnect(member, league, fake.signInFields);
+    await reconnectLeague(member, league, fake.signInFields);
 
     expect((await waitForSync(member, league.id)).syncState).toBe('idle');
   });
@@ -92,7 +92,11 @@ describe.each(['espn', 'mfl'] as const)('%s', platform => {
   test('refuses to reconnect with an account outside the league', async () => {
     const { league, commissioner } = await createExpiredLeague(platform);
 
-    const response = await reconnect(commissioner, league, addFakeLeague(server, platform).signInFields);
+    const response = await reconnectLeague(
+      commissioner,
+      league,
+      addFakeLeague(server, platform).signInFields,
+    );
 
     expect(response.body.error.code).toBe('platform_unauthorized');
   });
@@ -110,13 +114,13 @@ test('refuses a wrong MyFantasyLeague password', async () => {
 test('lets only the commissioner replace credentials that still work', async () => {
   const { league, fake } = await linkFakeLeague(server, 'espn', PRIVATE_LEAGUE);
 
-  expect((await reconnect(await addMember(league), league, fake.signInFields)).status).toBe(403);
+  expect((await reconnectLeague(await addMember(league), league, fake.signInFields)).status).toBe(403);
 });
 
 test('erases credentials when their owner leaves the league', async () => {
   const { league, fake, syncLeague } = await createExpiredLeague('espn');
   const member = await addMember(league);
-  await reconnect(member, league, fake.signInFields);
+  await reconnectLeague(member, league, fake.signInFields);
   await waitForSync(member, league.id);
 
   await queryRows('DELETE FROM memberships WHERE user_id = $1', [member.id]);

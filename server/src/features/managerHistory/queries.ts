@@ -6,10 +6,9 @@ export function listTeamSeasons(database: Database, leagueId: string): Promise<T
   return queryRows(
     database,
     `SELECT teams.id AS team_id, teams.manager_id, teams.name, teams.owner_name, teams.avatar_url,
-       managers.color_index, seasons.year, teams.assigned_manager_id IS NOT NULL AS is_reassigned
-     FROM seasons
-     JOIN teams ON teams.season_id = seasons.id
-     JOIN managers ON managers.id = teams.manager_id
+       seasons.year, teams.assigned_manager_id IS NOT NULL AS is_reassigned,
+       (SELECT color_index FROM managers WHERE id = teams.manager_id)
+     FROM seasons JOIN teams ON teams.season_id = seasons.id
      WHERE seasons.league_id = $1
      ORDER BY seasons.year DESC, teams.standing_rank`,
     [leagueId],

@@ -1,6 +1,6 @@
 import type { MatchReason, SuggestedMerge, TeamSeason } from '@rafters/contracts/managerHistory';
 import { toSearchKey } from '@rafters/contracts/text';
-import { compact, groupBy, intersection } from 'es-toolkit';
+import { compact, groupBy, intersection, uniq } from 'es-toolkit';
 
 /** A shorter name inside another one is likely to be a coincidence. */
 const MIN_SIMILAR_NAME_LENGTH = 4;
@@ -31,12 +31,16 @@ const MATCH_RULES: [MatchReason, (source: Career, target: Career) => boolean][] 
   ['same_team_name', (source, target) => intersection(source.teamKeys, target.teamKeys).length > 0],
 ];
 
+function listSearchKeys(names: string[]): string[] {
+  return compact(uniq(names).map(toSearchKey));
+}
+
 function listCareers(teams: NamedTeam[]): Career[] {
   return Object.entries(groupBy(teams, team => team.managerId)).map(([managerId, ownTeams]) => ({
     managerId,
     years: ownTeams.map(team => team.year),
-    ownerKeys: compact(ownTeams.map(team => toSearchKey(team.ownerName ?? ''))),
-    teamKeys: compact(ownTeams.map(team => toSearchKey(team.name))),
+    ownerKeys: listSearchKeys(ownTeams.map(team => team.ownerName ?? '')),
+    teamKeys: listSearchKeys(ownTeams.map(team => team.name)),
   }));
 }
 

@@ -13,6 +13,7 @@ import { calculateRecords, selectRecordHolders } from './records/calculateRecord
 import { loadPlayerCandidates } from './records/playerRecords';
 import { findVaultSummary, type VaultSummary } from './records/queries';
 import { listHeadToHeadRecords } from './rivalries/headToHead';
+import { storeDraftBoards } from './seasons/draftBoards';
 import { listManualRecords } from './seasons/manualSeasonQueries';
 import { storeSeasonRecaps } from './seasons/recaps';
 
@@ -64,6 +65,7 @@ export async function recalculateVault(
   const summary = await runInTransaction(context.pool, async transaction => {
     await acquireVaultLock(transaction, leagueId);
     const history = await loadLeagueHistory(transaction, leagueId);
+    await storeDraftBoards(transaction, changedSeasonIds);
     await storeSeasonRecaps(transaction, changedSeasonIds, history);
     return storeVault(transaction, leagueId, history);
   });

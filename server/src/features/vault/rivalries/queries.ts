@@ -40,14 +40,15 @@ export async function listMeetings(
 ): Promise<Meeting[]> {
   const matchups = await queryRows<StoredMatchup & { isHome: boolean }>(
     database,
-    `WITH sides AS MATERIALIZED (
-       SELECT ARRAY(SELECT id FROM teams WHERE manager_id = $2) AS team_ids,
-         ARRAY(SELECT id FROM teams WHERE manager_id = $3) AS opponent_ids
+    `WITH seasons AS MATERIALIZED (
+       SELECT id, year,
+         (SELECT id FROM teams WHERE season_id = seasons.id AND manager_id = $2 LIMIT 1) AS team_id,
+         (SELECT id FROM teams WHERE season_id = seasons.id AND manager_id = $3 LIMIT 1) AS opponent_id
+       FROM seasons WHERE league_id = $1
      )
-     SELECT ${MATCHUP_COLUMNS}, home_team_id = ANY(team_ids) AS is_home
-     FROM sides, seasons JOIN matchups ON matchups.season_id = seasons.id
-     WHERE league_id = $1 AND (home_team_id = ANY(team_ids) AND away_team_id = ANY(opponent_ids)
-       OR away_team_id = ANY(team_ids) AND home_team_id = ANY(opponent_ids))
+     SELECT ${MATCHUP_COLUMNS}, home_team_id = team_id AS is_home
+     FROM seasons JOIN matchups ON matchups.season_id = seasons.id
+     WHERE (home_team_id, away_team_id) IN ((team_id, opponent_id), (opponent_id, team_id))
      ORDER BY year DESC, week DESC`,
     [leagueId, managerId, opponentId],
   );

@@ -1,4 +1,4 @@
-import type { DraftBoard, ImportedSeason, SeasonRecap } from '@rafters/contracts/vault';
+import type { ImportedSeason, SeasonRecap } from '@rafters/contracts/vault';
 import { queryOptionalRow, queryRows, type Database } from '../../../database/query';
 
 interface RecapSource extends Pick<SeasonRecap, 'bestPickup' | 'hasDraft'> {
@@ -56,24 +56,4 @@ export async function findImportedSeason(
   if (!row) return null;
   const { recap, ...season } = row;
   return { ...season, ...recap };
-}
-
-export function findDraftBoard(
-  database: Database,
-  leagueId: string,
-  year: number,
-): Promise<DraftBoard | null> {
-  return queryOptionalRow(
-    database,
-    `SELECT ARRAY(SELECT summary FROM team_summaries WHERE season_id = seasons.id) AS teams,
-       ARRAY(
-         SELECT json_agg(json_build_object(
-           'pickNumber', pick_number, 'round', round, 'teamId', team_id, 'auctionPrice', auction_price,
-           'isKeeper', is_keeper, 'player', (SELECT summary FROM player_summaries WHERE player_id = draft_picks.player_id)
-         ) ORDER BY pick_number)
-         FROM draft_picks WHERE season_id = seasons.id GROUP BY external_draft_id ORDER BY external_draft_id
-       ) AS drafts
-     FROM seasons WHERE league_id = $1 AND year = $2`,
-    [leagueId, year],
-  );
 }

@@ -7,9 +7,10 @@ import { requireCommissioner } from '../../../http/authorization';
 import { parseInput } from '../../../http/input';
 import { editLeagueHistory } from '../../sync/historyEdit';
 import { overrideChampion, restoreChampion } from './championOverride';
+import { findDraftBoardJson } from './draftBoards';
 import { findManualSeason } from './manualSeasonQueries';
 import { editManualSeasons } from './manualSeasons';
-import { findDraftBoard, findImportedSeason } from './queries';
+import { findImportedSeason } from './queries';
 
 /** A malformed year in a path is a 404, like an unknown one. */
 function parseYear(value: unknown): number {
@@ -28,8 +29,12 @@ export function registerSeasonRoutes(routers: Routers, context: Context): void {
   });
 
   routers.member.get('/vault/seasons/:year/draft', async (request, response) => {
-    const board = await findDraftBoard(pool, response.locals.access.leagueId, parseYear(request.params.year));
-    response.json(requireFound(board, 'season'));
+    const board = await findDraftBoardJson(
+      pool,
+      response.locals.access.leagueId,
+      parseYear(request.params.year),
+    );
+    response.type('json').send(requireFound(board, 'season'));
   });
 
   routers.member.put('/vault/seasons/:year/champion', requireCommissioner, async (request, response) => {

@@ -6,7 +6,7 @@ import { createHttpClient } from './httpClient';
 async function requestFrom(handleRequest) {
   const server = createServer(handleRequest).listen(0, '127.0.0.1');
   await once(server, 'listening');
-  const result = await createHttpClient(`http://127.0.0.1:${server.address().port}`, () => {}).sendRequest(
+  const result = await createHttpClient(`http://127.0.0.1:${server.address().port}`).sendRequest(
     { url: '/me' },
     null,
   );
