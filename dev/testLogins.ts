@@ -5,5 +5,3 @@ export const TEST_LOGINS = {
   guest: { email: 'guest@rafters.test', description: 'Invited, with no team yet' },
   newUser: { email: 'new@rafters.test', description: 'No name and no leagues' },
 };
-
-export type TestLoginName = keyof typeof TEST_LOGINS;

@@ -9,8 +9,6 @@ export interface ReceivedCode {
   code: string | undefined;
 }
 
-export type FakeSmtpServer = Awaited<ReturnType<typeof startFakeSmtpServer>>;
-
 /** Accepts mail on loopback and keeps the sign-in code of each subject. */
 export async function startFakeSmtpServer(onCodeReceived?: (receivedCode: ReceivedCode) => void) {
   const receivedCodes: ReceivedCode[] = [];

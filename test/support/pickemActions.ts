@@ -4,8 +4,6 @@ import type { TestUser } from './leagueActions';
 
 const BOARD_NAMES = { weekly: 'weekly', survivor: 'survivor', season: 'predictions' };
 
-export type TestContest = Awaited<ReturnType<typeof startContest>>;
-
 /** Starts a contest, and returns it with functions that call its routes as any user. */
 export async function startContest(
   { leaguePath, commissioner }: { leaguePath: string; commissioner: TestUser },

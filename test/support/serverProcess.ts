@@ -2,8 +2,6 @@ import { execFileSync, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 
-export type ServerProcess = Awaited<ReturnType<typeof startServerProcess>>;
-
 export function buildServer() {
   execFileSync('npm', ['run', 'build'], { stdio: 'pipe' });
 }

@@ -2,7 +2,6 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { DisplayNameScreen } from '../screens/Auth/DisplayNameScreen';
 import { EnterCodeScreen } from '../screens/Auth/EnterCodeScreen';
 import { SignInScreen } from '../screens/Auth/SignInScreen';
-import { CHAT_SCREENS } from '../screens/Chat/screens';
 import { FEED_SCREENS } from '../screens/Feed/screens';
 import { HISTORY_SCREENS } from '../screens/History/screens';
 import { LEAGUE_SCREENS } from '../screens/Leagues/screens';
@@ -48,7 +47,6 @@ export const RootStack = createNativeStackNavigator({
         ...MANAGER_SCREENS,
         ...FEED_SCREENS,
         ...MODERATION_SCREENS,
-        ...CHAT_SCREENS,
         ...NOTIFICATIONS_SCREENS,
         ...PICKEM_SCREENS,
         ...VAULT_SCREENS,

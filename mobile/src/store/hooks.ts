@@ -3,3 +3,8 @@ import type { AppDispatch, RootState } from './types';
 
 export const useAppDispatch = useDispatch.withTypes<AppDispatch>();
 export const useAppSelector = useSelector.withTypes<RootState>();
+
+/** Empty while nobody is signed in. */
+export function useViewerId(): string {
+  return useAppSelector(state => state.session.user?.id ?? '');
+}

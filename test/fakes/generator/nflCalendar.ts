@@ -25,8 +25,6 @@ export interface NflGame {
   awayTeam: string;
 }
 
-export type NflCalendar = ReturnType<typeof createNflCalendar>;
-
 /** Returns round `roundIndex` of a round robin between an even number of `entrants`. */
 export function pairRoundRobin<Entrant>(
   [fixed, ...others]: Entrant[],

@@ -7,11 +7,11 @@ import UserX from 'lucide-react-native/icons/user-x';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useRemoveMemberMutation } from '../../store/api/membersApi';
 import { useBlockUserMutation } from '../../store/api/moderationApi';
-import { useAppSelector } from '../../store/hooks';
+import { useViewerId } from '../../store/hooks';
 import { getMemberIdentity } from '../../utils/members';
 import { ActionSheet, type SheetAction } from '../Sheet/ActionSheet';
+import { ConfirmActionSheet } from '../Sheet/ConfirmActionSheet';
 import type { SheetControl } from '../Sheet/Sheet';
-import { ConfirmActionSheet } from './ConfirmActionSheet';
 import { listModerationActions, type ContentReference, type ModerationAction } from './moderationActions';
 import { RemoveContentSheet } from './RemoveContentSheet';
 import { ReportSheet } from './ReportSheet';
@@ -27,7 +27,7 @@ interface ContentMenuProps extends SheetControl {
 export function ContentMenu({ league, content, ...sheetProps }: ContentMenuProps): ReactElement {
   const leagueId = league.id;
   const { type, authorId } = content;
-  const viewerId = useAppSelector(state => state.session.user?.id);
+  const viewerId = useViewerId();
   const [blockUser] = useBlockUserMutation();
   const [removeMember] = useRemoveMemberMutation();
   const [chosenAction, setChosenAction] = useState<ModerationAction | null>(null);

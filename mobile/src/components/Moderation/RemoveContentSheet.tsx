@@ -1,8 +1,8 @@
 import { capitalize } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useRemoveContentMutation } from '../../store/api/moderationApi';
+import { ConfirmActionSheet } from '../Sheet/ConfirmActionSheet';
 import type { SheetControl } from '../Sheet/Sheet';
-import { ConfirmActionSheet } from './ConfirmActionSheet';
 import type { ContentReference } from './moderationActions';
 
 interface RemoveContentSheetProps extends SheetControl {

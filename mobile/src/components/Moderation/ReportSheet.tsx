@@ -4,8 +4,8 @@ import { useReportContentMutation } from '../../store/api/moderationApi';
 import { RadioMark } from '../Input/RadioMark';
 import { ListCard } from '../Layout/Card';
 import { Row, RowText } from '../Layout/Row';
+import { ConfirmActionSheet } from '../Sheet/ConfirmActionSheet';
 import type { SheetControl } from '../Sheet/Sheet';
-import { ConfirmActionSheet } from './ConfirmActionSheet';
 import { REPORT_REASON_LABELS, type ContentReference } from './moderationActions';
 
 interface ReportSheetProps extends SheetControl {

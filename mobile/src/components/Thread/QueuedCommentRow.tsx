@@ -1,6 +1,6 @@
 import type { League } from '@rafters/contracts/leagues';
 import type { ReactElement } from 'react';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { useAppDispatch, useViewerId } from '../../store/hooks';
 import type { CommentPayload } from '../../store/queue/feedSenders';
 import { discardWrite } from '../../store/queue/queue';
 import { draftChanged, selectDraft } from '../../store/slices/draftsSlice';
@@ -33,7 +33,7 @@ interface QueuedCommentRowProps {
 
 export function QueuedCommentRow({ league, write, canEdit }: QueuedCommentRowProps): ReactElement {
   const dispatch = useAppDispatch();
-  const userId = useAppSelector(state => state.session.user?.id ?? null);
+  const userId = useViewerId();
   return (
     <CommentLayout league={league} authorId={userId} createdAt={write.createdAt}>
       <AppText selectable color="foregroundSecondary" className="pb-1">

@@ -2,7 +2,7 @@ import type { League } from '@rafters/contracts/leagues';
 import type { Reaction, ReactionEmoji } from '@rafters/contracts/threads';
 import { feedApi } from '../../store/api/feedApi';
 import { applyOptimisticChange } from '../../store/api/feedCache';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { useAppDispatch, useViewerId } from '../../store/hooks';
 
 /** A post, trade, comment or message, with its reactions. */
 export interface ReactionTarget {
@@ -21,7 +21,7 @@ interface OwnReaction {
 
 export function useOwnReaction({ league, targetId, reactions, saveReaction }: ReactionTarget): OwnReaction {
   const dispatch = useAppDispatch();
-  const userId = useAppSelector(state => state.session.user?.id);
+  const userId = useViewerId();
   const ownEmoji = reactions.find(reaction => reaction.userId === userId)?.emoji ?? null;
 
   function saveFeedReaction(emoji: ReactionEmoji | null): void {

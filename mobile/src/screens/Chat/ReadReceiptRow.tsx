@@ -8,8 +8,8 @@ import { AppText } from '../../components/Text/AppText';
 import { Icon } from '../../components/Text/Icon';
 import { MemberChoicesSheet } from '../../components/Thread/MemberChoicesSheet';
 import { useCachedChatStatus } from '../../store/api/chatApi';
+import { useViewerId } from '../../store/hooks';
 import { getMemberIdentity } from '../../utils/members';
-import { useViewerId } from './useViewerId';
 
 const MAX_AVATAR_COUNT = 3;
 

@@ -3,11 +3,11 @@ import type { Page } from '@rafters/contracts/http';
 import { minBy } from 'es-toolkit';
 import { useMemo, useState } from 'react';
 import { useBlockedUserIds } from '../../store/api/moderationApi';
+import { useViewerId } from '../../store/hooks';
 import { MESSAGE_SENDER } from '../../store/queue/chatSenders';
 import { useQueuedWrites } from '../../store/queue/queue';
 import { buildChatRows, type ChatRow } from './chatRows';
 import { useUnreadMessages } from './useUnreadMessages';
-import { useViewerId } from './useViewerId';
 
 /** Returns the rows for the loaded `pages` and the queued messages, without those of blocked members. */
 export function useChatRows(leagueId: string, pages: Page<Message>[] | undefined): ChatRow[] {

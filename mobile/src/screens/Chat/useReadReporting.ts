@@ -2,8 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useCachedChatStatus } from '../../store/api/chatApi';
 import { reportRead } from '../../store/chat/chatReports';
-import { useAppDispatch } from '../../store/hooks';
-import { useViewerId } from './useViewerId';
+import { useAppDispatch, useViewerId } from '../../store/hooks';
 
 /** Marks the chat as read up to `newestSequence`, while that message is visible and no other screen covers it. */
 export function useReadReporting(leagueId: string, newestSequence: number, isNewestVisible: boolean): void {

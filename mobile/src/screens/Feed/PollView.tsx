@@ -7,7 +7,7 @@ import { AppText } from '../../components/Text/AppText';
 import { MemberChoicesSheet } from '../../components/Thread/MemberChoicesSheet';
 import { feedApi } from '../../store/api/feedApi';
 import { applyOptimisticChange } from '../../store/api/feedCache';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { useAppDispatch, useViewerId } from '../../store/hooks';
 import { useNow } from '../../utils/useNow';
 import { PollOption } from './PollOption';
 import { describePoll } from './pollText';
@@ -22,7 +22,7 @@ export function PollView({ league, postId, poll }: PollViewProps): ReactElement 
   const { options, votes } = poll;
   const dispatch = useAppDispatch();
   const now = useNow();
-  const userId = useAppSelector(state => state.session.user?.id);
+  const userId = useViewerId();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const ownIndex = votes.find(vote => vote.userId === userId)?.optionIndex ?? null;
   const choices = options.map((label, index) => ({

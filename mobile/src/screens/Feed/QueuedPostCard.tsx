@@ -4,7 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { QueuedWriteStatus } from '../../components/Composer/QueuedWriteStatus';
-import { useAppSelector } from '../../store/hooks';
+import { useViewerId } from '../../store/hooks';
 import type { QueuedWrite } from '../../store/slices/queueSlice';
 import { MemberPostCard } from './MemberPostCard';
 import { PollOption } from './PollOption';
@@ -18,7 +18,7 @@ export function QueuedPostCard({
 }): ReactElement {
   const { leagueId, clientId, createdAt, image, payload } = write;
   const navigation = useNavigation();
-  const userId = useAppSelector(state => state.session.user?.id ?? null);
+  const userId = useViewerId();
 
   return (
     <MemberPostCard league={league} authorId={userId} createdAt={createdAt} body={payload.body} image={image}>

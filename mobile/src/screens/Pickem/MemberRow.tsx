@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { Avatar } from '../../components/Avatar/Avatar';
 import { Row } from '../../components/Layout/Row';
 import { useLeagueLinks } from '../../navigation/useLeagueLinks';
-import { useAppSelector } from '../../store/hooks';
+import { useViewerId } from '../../store/hooks';
 import { getMemberIdentity, type MemberIdentity } from '../../utils/members';
 
 interface MemberRowProps {
@@ -19,7 +19,7 @@ interface MemberRowProps {
 /** A row with a member's avatar. The viewer's own is highlighted. A commissioner without a team has no screen to open. */
 export function MemberRow({ league, userId, leading, onOpen, children }: MemberRowProps): ReactElement {
   const { openManager } = useLeagueLinks(league.id);
-  const isOwn = useAppSelector(state => state.session.user?.id === userId);
+  const isOwn = useViewerId() === userId;
   const identity = getMemberIdentity(league, userId);
   const { managerId } = identity;
 

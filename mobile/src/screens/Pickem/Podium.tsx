@@ -12,7 +12,7 @@ import { SummaryCard } from '../../components/Layout/Card';
 import { AppText } from '../../components/Text/AppText';
 import { Icon } from '../../components/Text/Icon';
 import { useLeagueLinks } from '../../navigation/useLeagueLinks';
-import { useAppSelector } from '../../store/hooks';
+import { useAppSelector, useViewerId } from '../../store/hooks';
 import { selectIsOffline } from '../../store/slices/networkSlice';
 import { DARK_COLORS } from '../../theme/colors';
 import { formatCount, formatOrdinal } from '../../utils/formatNumber';
@@ -27,7 +27,7 @@ const STEP_OPACITIES = [0.3, 0.04] as const;
 
 function PodiumStep({ league, row }: { league: League; row: LeaderboardRow }): ReactElement {
   const { openManager } = useLeagueLinks(league.id);
-  const isOwn = useAppSelector(state => state.session.user?.id === row.userId);
+  const isOwn = useViewerId() === row.userId;
   const { managerId, ...identity } = getMemberIdentity(league, row.userId);
   const isLeader = row.rank === 1;
   const stepColor = isLeader ? DARK_COLORS.highlight : DARK_COLORS.primaryText;

@@ -3,14 +3,14 @@ import { useRef, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Card } from '../../components/Layout/Card';
 import { AppText } from '../../components/Text/AppText';
-import { useAppSelector } from '../../store/hooks';
+import { useViewerId } from '../../store/hooks';
 import { joinDetails } from '../../utils/formatText';
 import { CardHeading } from './CardHeading';
 import { SurvivorPickBadge } from './SurvivorPickBadge';
 import { describeEntry, formatRemainingCount } from './survivorStatus';
 
 export function useOwnEntry(entries: SurvivorEntry[]): SurvivorEntry | undefined {
-  const ownUserId = useAppSelector(state => state.session.user?.id);
+  const ownUserId = useViewerId();
   return entries.find(entry => entry.userId === ownUserId);
 }
 

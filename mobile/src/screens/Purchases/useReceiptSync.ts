@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { useServices } from '../../services/servicesContext';
 import { purchasesApi } from '../../store/api/purchasesApi';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { useAppDispatch, useViewerId } from '../../store/hooks';
 
 /**
  * Submits purchases that ended without the Purchases screen: an interrupted one, an approved one, or a promo code.
@@ -12,7 +12,7 @@ import { useAppDispatch, useAppSelector } from '../../store/hooks';
 export function useReceiptSync(): void {
   const { billing } = useServices();
   const dispatch = useAppDispatch();
-  const userId = useAppSelector(state => state.session.user?.id);
+  const userId = useViewerId();
 
   useEffect(() => {
     if (!userId) return;

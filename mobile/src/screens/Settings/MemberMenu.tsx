@@ -8,7 +8,7 @@ import UserMinus from 'lucide-react-native/icons/user-minus';
 import { useState, type ReactElement } from 'react';
 import { IconButton } from '../../components/Button/IconButton';
 import { ActionSheet } from '../../components/Sheet/ActionSheet';
-import { ConfirmSheet } from '../../components/Sheet/ConfirmSheet';
+import { ConfirmActionSheet } from '../../components/Sheet/ConfirmActionSheet';
 import type { SheetControl } from '../../components/Sheet/Sheet';
 import { membersApi } from '../../store/api/membersApi';
 
@@ -18,6 +18,7 @@ interface MemberTool {
   icon: LucideIcon;
   consequence: string;
   confirmLabel: string;
+  successMessage: string;
   isDestructive?: boolean;
 }
 
@@ -27,6 +28,7 @@ const TRANSFER_TOOL: MemberTool = {
   icon: Crown,
   consequence: 'They get the commissioner tools, and you lose them. Only they can hand the league back.',
   confirmLabel: 'Hand over the league',
+  successMessage: 'The league has a new commissioner.',
 };
 const RELEASE_TOOL: MemberTool = {
   endpointName: 'releaseClaim',
@@ -34,6 +36,7 @@ const RELEASE_TOOL: MemberTool = {
   icon: LockOpen,
   consequence: 'The team becomes free to claim. Use this when someone has picked the wrong one.',
   confirmLabel: 'Release the team',
+  successMessage: 'The team is free to claim.',
 };
 const REMOVAL_TOOL: MemberTool = {
   endpointName: 'removeMember',
@@ -41,6 +44,7 @@ const REMOVAL_TOOL: MemberTool = {
   icon: UserMinus,
   consequence: "They lose access at once. The invite code changes, so that they can't come back with it.",
   confirmLabel: 'Remove this member',
+  successMessage: 'Member removed.',
   isDestructive: true,
 };
 
@@ -57,19 +61,14 @@ function ToolConfirmation({
   tool,
   ...sheetProps
 }: MemberMenuProps & SheetControl & { tool: MemberTool }): ReactElement {
-  const [runTool, { error, isLoading }] = membersApi.endpoints[tool.endpointName].useMutation();
-
-  async function confirmTool(): Promise<void> {
-    const result = await runTool({ leagueId: league.id, userId: member.userId });
-    if (!result.error) sheetProps.onClose();
-  }
-
+  const [runTool] = membersApi.endpoints[tool.endpointName].useMutation();
   return (
-    <ConfirmSheet
+    <ConfirmActionSheet
       title={`${tool.label}: ${name}`}
       message={tool.consequence}
-      action={{ label: tool.confirmLabel, onPress: confirmTool, isLoading }}
-      error={error}
+      actionLabel={tool.confirmLabel}
+      successMessage={tool.successMessage}
+      runMutation={() => runTool({ leagueId: league.id, userId: member.userId })}
       {...sheetProps}
     />
   );

@@ -1,5 +1,5 @@
 import type { BlockedUser } from '@rafters/contracts/moderation';
-import { executeStatement, queryColumn, queryRows, type Database } from '../../database/query';
+import { executeStatement, queryRows, type Database } from '../../database/query';
 import type { LeagueAccess } from '../leagues/access';
 
 /** Returns the users that `blockerId` has blocked, newest first. */
@@ -12,11 +12,6 @@ export function listBlockedUsers(database: Database, blockerId: string): Promise
      WHERE blocker_id = $1 ORDER BY blocked_at DESC, user_id`,
     [blockerId],
   );
-}
-
-/** Returns the ids of the users who have blocked `blockedId`. */
-export function listBlockerIds(database: Database, blockedId: string): Promise<string[]> {
-  return queryColumn(database, 'SELECT blocker_id FROM user_blocks WHERE blocked_id = $1', [blockedId]);
 }
 
 export async function insertBlock(

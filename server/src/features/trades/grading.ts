@@ -8,6 +8,7 @@ import { upsertRows } from '../../database/bulkWrite';
 import { acquireTransactionLock } from '../../database/locks';
 import { executeStatement } from '../../database/query';
 import { runInTransaction } from '../../database/transaction';
+import { lockAgainstDeletion } from '../leagues/leagueLock';
 import { findLastDraftSize, listRosterPlayers } from './sourceQueries';
 import { loadTradeHistory } from './tradeHistory';
 import { summarizeTrades } from './tradeSummaries';
@@ -73,8 +74,7 @@ export function gradeLeagueTrades({ pool }: Context, leagueId: string): Promise<
   return runInTransaction(pool, async transaction => {
     // A sync and the valuation job can overlap. With the lock, whichever writes last has also read last.
     await acquireTransactionLock(transaction, `trades:${leagueId}`);
-    // An unlink waits, rather than deleting the rows that the new ones refer to.
-    await executeStatement(transaction, 'SELECT FROM leagues WHERE id = $1 FOR KEY SHARE', [leagueId]);
+    await lockAgainstDeletion(transaction, leagueId);
     const history = await loadTradeHistory(transaction, leagueId);
     if (!history) return;
     await storeTrades(transaction, leagueId, summarizeTrades(history));

@@ -2,9 +2,9 @@ import type { PoolClient } from 'pg';
 import type { Context } from '../../context';
 import { upsertRows } from '../../database/bulkWrite';
 import { acquireTransactionLock } from '../../database/locks';
-import { executeStatement } from '../../database/query';
 import { runInTransaction } from '../../database/transaction';
 import type { NflWeek } from '../../platforms/nflDataSource';
+import { lockAgainstDeletion } from '../leagues/leagueLock';
 import { createStoredProjectionSource, NO_PROJECTIONS, type ProjectionSource } from '../players/nflQueries';
 import { loadScoredSeasons, type ScoredSeason } from '../players/scoredSeasons';
 import { getSeasonTimeline } from '../players/seasonTimeline';
@@ -112,8 +112,7 @@ export function recalculateValues(
 ): Promise<void> {
   return runInTransaction(pool, async transaction => {
     await acquireTransactionLock(transaction, `values:${leagueId}`);
-    // Delays a simultaneous deletion of the league, which would violate the foreign keys of the new rows.
-    await executeStatement(transaction, 'SELECT FROM leagues WHERE id = $1 FOR KEY SHARE', [leagueId]);
+    await lockAgainstDeletion(transaction, leagueId);
     const valuation = await loadValuation(transaction, leagueId, usesNflData);
     const currentSeason = valuation.seasons.at(-1);
     if (!currentSeason) return;

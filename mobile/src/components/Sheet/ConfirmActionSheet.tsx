@@ -2,8 +2,8 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { useServices } from '../../services/servicesContext';
 import { useAppDispatch } from '../../store/hooks';
 import { toastShown } from '../../store/slices/toastSlice';
-import { ConfirmSheet } from '../Sheet/ConfirmSheet';
-import type { SheetControl } from '../Sheet/Sheet';
+import { ConfirmSheet } from './ConfirmSheet';
+import type { SheetControl } from './Sheet';
 
 interface ConfirmActionSheetProps extends SheetControl {
   title: string;
