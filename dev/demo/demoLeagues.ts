@@ -5,7 +5,7 @@ import {
   linkLeague,
   type TestUser,
 } from '../../test/support/leagueActions';
-import { waitForValuation } from '../../test/support/valuation';
+import { waitForValuation } from '../../test/support/jobs';
 import type { DevelopmentServer } from '../developmentServer';
 import { TEST_LOGINS } from '../testLogins';
 import type { DemoSources } from './demoSources';

@@ -5,7 +5,7 @@ import { getSeasonStatLines } from '../../server/src/features/players/nflQueries
 import { scoreStatLine } from '../../server/src/features/players/weeklyPoints';
 import { linkLeague } from '../support/leagueActions';
 import { setUpTestServer } from '../support/setUpTestServer';
-import { listValuesAtTrades, revalueWithoutLaterData, waitForValuation } from '../support/valuation';
+import { listValuesAtTrades, revalueWithoutLaterData, waitForValuation } from '../support/jobs';
 import { rankPreseasonPlayers } from './preseasonValues';
 import { getRecordedLeagueId, SLEEPER_SET_NAMES, startSleeperReplay } from './sleeperReplay';
 

@@ -4,7 +4,7 @@ import { afterAll, describe, expect, test } from 'vitest';
 import { linkLeague } from '../support/leagueActions';
 import { listAllItems } from '../support/pagination';
 import { startTestServer } from '../support/testServer';
-import { waitForValuation } from '../support/valuation';
+import { waitForValuation } from '../support/jobs';
 import { hasRecording, readRecording } from './recordingFiles';
 import { getRecordedLeagueId, SLEEPER_SET_NAMES, startSleeperReplay } from './sleeperReplay';
 import { startTruncatedReplay } from './truncatedReplay';

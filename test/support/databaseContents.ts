@@ -1,4 +1,5 @@
 import type { Pool } from 'pg';
+import { waitForJobs } from './jobs';
 
 /** Returns each table of the schema with its writable columns. */
 export async function listTables(
@@ -31,6 +32,7 @@ export async function listTablesContaining(pool: Pool, text: string): Promise<st
 
 /** Copies the owned tables into the schema `snapshot`. */
 export async function takeDatabaseSnapshot(pool: Pool) {
+  await waitForJobs(pool);
   const tables = await listOwnedTables(pool);
   await pool.query(
     [
@@ -40,6 +42,7 @@ export async function takeDatabaseSnapshot(pool: Pool) {
   );
 
   async function listChangedTables(): Promise<string[]> {
+    await waitForJobs(pool);
     const selectChecksum = (table: string) => `(SELECT sum(hashtext(stored::text)) FROM ${table} AS stored)`;
     const comparisons = tables.map(
       ({ name }) =>

@@ -7,7 +7,7 @@ import { uploadImage } from './imageActions';
 import { listWeekGames, refreshGames } from './nflGames';
 import { startContest } from './pickemActions';
 import type { TestLeague, TestServer } from './testServer';
-import { waitForValuation } from './valuation';
+import { waitForValuation } from './jobs';
 
 /** Every text that the member writes contains it. */
 export const MEMBER_TEXT = 'Written by the member';

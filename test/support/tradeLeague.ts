@@ -6,7 +6,7 @@ import type { AssetData } from '../../server/src/platforms/seasonData';
 import { generateLeague, type LeagueOptions } from '../fakes/generator/generateLeague';
 import { claimTeam, linkLeague, type TestUser } from './leagueActions';
 import type { TestServer } from './testServer';
-import { waitForValuation } from './valuation';
+import { waitForValuation } from './jobs';
 
 /** A null value stands for a missing row: no evidence at the trade, or retired now. */
 const sendPlayer = (fromTeamId, toTeamId, valueAtTrade, valueNow) => ({

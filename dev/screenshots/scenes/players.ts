@@ -2,7 +2,7 @@ import type { Page } from 'playwright-core';
 import { generateLeague, type GeneratedLeague } from '../../../test/fakes/generator/generateLeague';
 import { TEAM_NAMES } from '../../../test/fakes/generator/names';
 import { claimTeam, createSignedInUser, linkLeague } from '../../../test/support/leagueActions';
-import { waitForValuation } from '../../../test/support/valuation';
+import { waitForValuation } from '../../../test/support/jobs';
 import { openLeagueTab, pressControl, waitForText, type SceneContext } from '../scene';
 
 const LONG_TEAM_NAME = 'The Unnecessarily Rough Roughriders 🏈🔥🏆';

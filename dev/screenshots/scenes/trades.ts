@@ -2,7 +2,7 @@ import type { Page } from 'playwright-core';
 import { generateLeague } from '../../../test/fakes/generator/generateLeague';
 import { claimTeam, createSignedInUser, linkLeague } from '../../../test/support/leagueActions';
 import { createTradeLeague } from '../../../test/support/tradeLeague';
-import { waitForValuation } from '../../../test/support/valuation';
+import { waitForValuation } from '../../../test/support/jobs';
 import { openLeagueTab, pressControl, waitForText, type SceneContext } from '../scene';
 
 const LONG_TEAM_NAME = 'The Unbelievably Long Snappers of Ohio 🏈';

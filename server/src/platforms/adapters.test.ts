@@ -29,7 +29,7 @@ const sleeperLeague = await linkLeague(await server.createUser(), {
 
 async function queryLeague(sql, leagueId) {
   const { rows } = await server.context.pool.query(
-    `SELECT * FROM (${sql} WHERE seasons.league_id = $1) AS result ORDER BY result`,
+    `SELECT * FROM (${sql} WHERE seasons.league_id = $1) AS stored_row ORDER BY stored_row`,
     [leagueId],
   );
   return rows;

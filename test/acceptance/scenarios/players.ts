@@ -2,7 +2,7 @@ import { range } from 'es-toolkit';
 import type { GeneratedSeason } from '../../fakes/generator/generateLeague';
 import { claimTeam, linkLeague } from '../../support/leagueActions';
 import type { TestServer } from '../../support/testServer';
-import { waitForValuation } from '../../support/valuation';
+import { waitForValuation } from '../../support/jobs';
 
 /** The best averages 14.5, the 25th 8.0 and the 26th 7.75. */
 const RUNNING_BACK_AVERAGES = [14.5, ...range(2, 31).map(rank => 8 + (25 - rank) * 0.25)];

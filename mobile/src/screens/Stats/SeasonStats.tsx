@@ -30,6 +30,11 @@ const SCORES_ONLY_TEXT = {
 };
 const NO_PLAYERS_TEXT = { title: 'No players yet', message: 'They appear here after your draft.' };
 
+function getSeasonNotice({ lastFinalWeek, coverage }: SeasonSummary): string | null {
+  if (lastFinalWeek === 0) return 'No games yet. Form and POR start with the season.';
+  return coverage === 'partial' ? 'Part of this season is missing, so rosters may be incomplete.' : null;
+}
+
 interface SeasonStatsProps {
   league: League;
   season: SeasonSummary;
@@ -42,6 +47,7 @@ export function SeasonStats({ league, season, onChangeYear }: SeasonStatsProps):
   const [filters, setFilters] = useState(NO_FILTERS);
   const [order, setOrder] = useState<SortOrder>({ column: 'value', direction: 'desc' });
   const changeFilters = (changes: Partial<PlayerFilters>): void => setFilters({ ...filters, ...changes });
+  const notice = getSeasonNotice(season);
   const isScoresOnly = season.coverage === 'scores_only';
 
   return (
@@ -68,9 +74,9 @@ export function SeasonStats({ league, season, onChangeYear }: SeasonStatsProps):
             </ScrollContent>
           ) : (
             <>
-              {season.lastFinalWeek === 0 && (
+              {notice !== null && (
                 <View className="px-4 py-1.5">
-                  <Banner message="No games yet. Form and POR start with the season." />
+                  <Banner message={notice} />
                 </View>
               )}
               <PlayerList

@@ -3,7 +3,7 @@ import { FAULTS } from '../../../../test/fakes/fakeHttpServer';
 import { waitForSync } from '../../../../test/support/leagueActions';
 import { addFakeLeague, signInToPlatform } from '../../../../test/support/platformLeagues';
 import { setUpTestServer } from '../../../../test/support/setUpTestServer';
-import { waitForValuation } from '../../../../test/support/valuation';
+import { waitForValuation } from '../../../../test/support/jobs';
 
 const server = await setUpTestServer();
 

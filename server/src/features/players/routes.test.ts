@@ -4,7 +4,7 @@ import { expect, test } from 'vitest';
 import { scoreStatLine } from '../../../../test/fakes/generator/nflWorld';
 import { linkLeague } from '../../../../test/support/leagueActions';
 import { setUpTestServer } from '../../../../test/support/setUpTestServer';
-import { waitForValuation } from '../../../../test/support/valuation';
+import { waitForValuation } from '../../../../test/support/jobs';
 
 const server = await setUpTestServer();
 const { world } = server.platforms;

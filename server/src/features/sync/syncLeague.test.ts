@@ -5,7 +5,7 @@ import { getSleeperLeagueId } from '../../../../test/fakes/sleeper/leagueRespons
 import { linkLeague, waitForSync } from '../../../../test/support/leagueActions';
 import { takeLeagueSnapshot } from '../../../../test/support/leagueSnapshot';
 import { setUpTestServer } from '../../../../test/support/setUpTestServer';
-import { waitForValuation } from '../../../../test/support/valuation';
+import { waitForValuation } from '../../../../test/support/jobs';
 import { waitUntil } from '../../../../test/support/waitUntil';
 
 const server = await setUpTestServer();

@@ -2,7 +2,7 @@ import { sumBy } from 'es-toolkit';
 import { describe, expect, test } from 'vitest';
 import { listAllItems } from '../../../../test/support/pagination';
 import { setUpTestServer } from '../../../../test/support/setUpTestServer';
-import { waitForValuation } from '../../../../test/support/valuation';
+import { waitForValuation } from '../../../../test/support/jobs';
 import { getCurrentValues } from '../values/queries';
 import { PAGE_SIZE } from './routes';
 

@@ -4,11 +4,7 @@ import { FAULTS } from '../../../../test/fakes/fakeHttpServer';
 import { collectEvents } from '../../../../test/support/apiClient';
 import { linkLeague } from '../../../../test/support/leagueActions';
 import { setUpTestServer } from '../../../../test/support/setUpTestServer';
-import {
-  listValuesAtTrades,
-  revalueWithoutLaterData,
-  waitForValuation,
-} from '../../../../test/support/valuation';
+import { listValuesAtTrades, revalueWithoutLaterData, waitForValuation } from '../../../../test/support/jobs';
 import { weeklyValuesJob } from './jobs';
 import { getCurrentValues, listTradedPlayerValues } from './queries';
 import { getTradePremiums } from './tradePremiums';

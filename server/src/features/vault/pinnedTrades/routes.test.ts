@@ -2,7 +2,7 @@ import { sumBy } from 'es-toolkit';
 import { expect, test } from 'vitest';
 import { listAllItems } from '../../../../../test/support/pagination';
 import { setUpTestServer } from '../../../../../test/support/setUpTestServer';
-import { waitForValuation } from '../../../../../test/support/valuation';
+import { waitForValuation } from '../../../../../test/support/jobs';
 
 const server = await setUpTestServer();
 const { leaguePath, commissioner, member } = await server.createLeague();
