@@ -8,7 +8,7 @@ import { Banner } from './Banner';
 
 const VISIBLE_DURATION_MS = 4000;
 
-/** Shows the toast of `toastShown` above all screens, without blocking touches. */
+/** Shows the toast of `toastShown` above all screens, beside the Back button and without blocking touches. */
 export function ToastOverlay(): ReactElement {
   const dispatch = useAppDispatch();
   const toast = useAppSelector(state => state.toast);
@@ -22,7 +22,7 @@ export function ToastOverlay(): ReactElement {
   }, [dispatch, toast]);
 
   return (
-    <View pointerEvents="none" className="absolute left-4 right-4" style={{ top: insets.top + 8 }}>
+    <View pointerEvents="none" className="absolute left-[68px] right-4" style={{ top: insets.top + 8 }}>
       {toast && (
         <Animated.View entering={FadeInUp} exiting={FadeOutUp}>
           <View className="rounded-control bg-card">

@@ -17,8 +17,8 @@ interface RowProps extends Pick<
 /** One line of a `ListCard`. */
 export function Row({ isHighlighted, onPress, haptic, ...props }: RowProps): ReactElement {
   const className = clsx(
-    'min-h-14 flex-row items-center gap-2.5 border-b border-outline px-3.5 py-2',
-    isHighlighted ? 'bg-primaryTint' : 'bg-transparent',
+    'min-h-14 flex-row items-center gap-2.5 border-b px-3.5 py-2',
+    isHighlighted ? 'border-outlineEmphasis bg-primaryTint' : 'border-outline bg-transparent',
   );
   return onPress ? (
     <Touchable className={className} onPress={onPress} haptic={haptic} {...props} />
