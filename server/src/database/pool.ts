@@ -1,7 +1,8 @@
 import pg from 'pg';
 import type { Logger } from 'pino';
 
-const POOL_SIZE = 24;
+/** An instance has two such pools. Two instances fit PostgreSQL's default limit of 100 connections. */
+const POOL_SIZE = 20;
 const CONNECTION_TIMEOUT_MS = 10_000;
 
 /** Makes rows match the contracts: numbers for `numeric` and `bigint`, ISO 8601 strings for dates and times. */

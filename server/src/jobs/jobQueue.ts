@@ -1,5 +1,6 @@
 import { EventEmitter } from 'node:events';
 import { noop, range } from 'es-toolkit';
+import PQueue from 'p-queue';
 import type { Pool } from 'pg';
 import PgBoss from 'pg-boss';
 import type { Logger } from 'pino';
@@ -52,6 +53,8 @@ export function createJobQueue(pool: Pool, logger: Logger, options?: PgBoss.Cons
   boss.on('error', error => logger.error({ err: error }, 'Job queue error'));
   /** An event named after a job wakes that job's idle workers. */
   const wakeUps = new EventEmitter();
+  /** All workers poll at the same moment, and would otherwise each open a connection. */
+  const fetchQueue = new PQueue({ concurrency: 2 });
   const workers: Promise<void>[] = [];
   let pollTimer: NodeJS.Timeout | undefined;
   let isStopping = false;
@@ -62,7 +65,7 @@ export function createJobQueue(pool: Pool, logger: Logger, options?: PgBoss.Cons
 
   /** Returns false if no run of `job` is waiting. */
   async function runNextJob(job: Job<object>, context: Context): Promise<boolean> {
-    const [queuedJob] = await boss.fetch<object | null>(job.name);
+    const [queuedJob] = await fetchQueue.add(() => boss.fetch<object | null>(job.name));
     if (!queuedJob) return false;
     try {
       await job.run(context, queuedJob.data ?? {});

@@ -9,7 +9,7 @@ import { listDueLeagueIds, listSyncingLeagues, markSyncing, type SyncTarget } fr
 const IN_SEASON_INTERVAL_HOURS = 6;
 const OFFSEASON_INTERVAL_HOURS = 24;
 /** Each running sync holds a database connection for its lock. */
-const WORKERS_PER_PLATFORM = 3;
+const WORKERS_PER_PLATFORM = 2;
 
 function createSyncJob(platform: Platform): Job<{ leagueId: string }> {
   return {
