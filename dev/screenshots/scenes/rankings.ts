@@ -1,3 +1,5 @@
+import { generateLeague } from '../../../test/fakes/generator/generateLeague';
+import { claimTeam, createSignedInUser, linkLeague } from '../../../test/support/leagueActions';
 import { openLeagueTab, pressControl, waitForText, type SceneContext } from '../scene';
 
 export async function captureRankings({ openApp, captureScreen, commissioner }: SceneContext) {
@@ -56,4 +58,21 @@ export async function captureOdds({ openApp, captureScreen, commissioner }: Scen
   await pressControl(page, 'Final', 'radio');
   await waitForText(page, 'The race is over');
   await captureScreen(page, 'odds-after-season');
+}
+
+export async function captureLargestLeague({ openApp, captureScreen, server }: SceneContext) {
+  const source = generateLeague(server.platforms.world, {
+    seed: 3232,
+    name: 'The Big League',
+    teamCount: 32,
+    seasonCount: 2,
+  });
+  const user = await createSignedInUser(server, 'big-league@rafters.test', 'Alex');
+  const league = await linkLeague(user, { externalLeagueId: server.platforms.sleeper.addLeague(source) });
+  await claimTeam(user, league.id);
+
+  const page = await openApp(user);
+  await openLeagueTab(page, 'Rankings', league.name);
+  await page.getByTestId('power-team-name').last().scrollIntoViewIfNeeded();
+  await captureScreen(page, 'thirty-two-teams');
 }

@@ -18,9 +18,11 @@ function LegalLink({ label, url }: { label: string; url: string | null }): React
 }
 
 /** Both stores require the renewal terms and these links beside a subscription offer. */
-export function SubscriptionTerms({ purchases }: { purchases: Purchases }): ReactElement {
+export function SubscriptionTerms({ purchases }: { purchases: Purchases }): ReactElement | null {
   const { billing } = useServices();
   const { entitlement, termsUrl, privacyPolicyUrl } = purchases;
+  if (!entitlement?.isActive && !purchases.stores.includes(billing.store)) return null;
+
   const storeName = STORE_NAMES[entitlement?.isActive ? entitlement.store : billing.store];
   return (
     <View className="grow items-center justify-end">

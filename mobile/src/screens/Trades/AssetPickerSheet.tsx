@@ -1,5 +1,6 @@
 import type { ValuedRoster } from '@rafters/contracts/trades';
 import type { ReactElement } from 'react';
+import { Button } from '../../components/Button/Button';
 import { RadioMark } from '../../components/Input/RadioMark';
 import { ListCard } from '../../components/Layout/Card';
 import { Row } from '../../components/Layout/Row';
@@ -27,7 +28,11 @@ export function AssetPickerSheet({
   }
 
   return (
-    <Sheet title={`${roster.name} send`} {...sheetProps}>
+    <Sheet
+      title={`${roster.name} send`}
+      footer={<Button label="Done" onPress={sheetProps.onClose} />}
+      {...sheetProps}
+    >
       {roster.assets.length === 0 ? (
         <AppText color="foregroundSecondary">
           This team has no players yet. Rosters fill after the draft.

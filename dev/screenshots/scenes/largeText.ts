@@ -1,0 +1,17 @@
+import { pressControl, waitForText, type SceneContext } from '../scene';
+
+/** The browser has no system text size, so this imitates 130% by enlarging each text element. */
+const LARGE_TEXT_STYLE = 'div[dir=auto]:not([aria-hidden] *, [role=img] *), h1[dir=auto] { zoom: 1.3 }';
+const TAB_NAMES = ['Feed', 'Stats', 'Trades', 'Rankings', "Pick'em", 'Vault', 'Chat'];
+
+export async function captureLargeText({ openApp, captureScreen, commissioner }: SceneContext) {
+  const page = await openApp(commissioner);
+  await page.addStyleTag({ content: LARGE_TEXT_STYLE });
+  await waitForText(page, 'Sunday Syndicate');
+  await captureScreen(page, 'my-leagues');
+  await pressControl(page, 'Sunday Syndicate');
+  for (const tabName of TAB_NAMES) {
+    await pressControl(page, tabName, 'tab');
+    await captureScreen(page, tabName.toLowerCase().replace("'", ''));
+  }
+}
