@@ -17,7 +17,7 @@ export type MergeRequest = z.infer<typeof mergeRequestSchema>;
 export const teamAssignmentSchema = z.object({ managerId: idSchema.nullable() });
 export type TeamAssignment = z.infer<typeof teamAssignmentSchema>;
 
-export interface TeamSeason extends TeamSummary {
+export interface TeamSeason extends Pick<TeamSummary, 'teamId' | 'managerId' | 'name'> {
   year: number;
   ownerName: string | null;
   isReassigned: boolean;

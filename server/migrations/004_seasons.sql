@@ -111,6 +111,7 @@ CREATE TABLE matchups (
   result text CHECK (result IN ('home', 'away', 'tie')),
   UNIQUE (season_id, week, home_team_id, away_team_id)
 );
+CREATE INDEX ON matchups (home_team_id);
 
 -- The championship bracket, with its placement games.
 CREATE TABLE playoff_games (

@@ -1,18 +1,29 @@
+import { hash } from 'node:crypto';
 import { camelCase, memoize } from 'es-toolkit';
 import pg from 'pg';
 
 /** The pool, or the client of a transaction. */
 export type Database = pg.Pool | pg.PoolClient;
 
+/** SQL text, or the result of `prepareStatement`. */
+type Statement = string | { name: string; text: string };
+
+/**
+ * Makes each connection keep its plan for `text`, for frequent reads that take longer to plan than to run. A kept plan ignores
+ * parameter values, so do not use it with an optional filter such as `$1 IS NULL OR ...`.
+ */
+export const prepareStatement = memoize((text: string): Statement => ({ name: hash('sha1', text), text }));
+
 const toPropertyName = memoize((columnName: string) => camelCase(columnName));
 
 /** Runs `sql` and returns its rows with camelCase property names. */
 export async function queryRows<Row>(
   database: Database,
-  sql: string,
+  sql: Statement,
   values: unknown[] = [],
 ): Promise<Row[]> {
-  const result = await database.query({ text: sql, values, rowMode: 'array' });
+  const statement = typeof sql === 'string' ? { text: sql } : sql;
+  const result = await database.query({ ...statement, values, rowMode: 'array' });
   const propertyNames = result.fields.map(field => toPropertyName(field.name));
   return result.rows.map(columns => {
     const row: Record<string, unknown> = {};
@@ -23,7 +34,7 @@ export async function queryRows<Row>(
 
 export async function queryOptionalRow<Row>(
   database: Database,
-  sql: string,
+  sql: Statement,
   values: unknown[] = [],
 ): Promise<Row | null> {
   const [row] = await queryRows<Row>(database, sql, values);

@@ -1,3 +1,4 @@
+import { constants } from 'node:zlib';
 import compression from 'compression';
 import express, { Router, type Express, type RequestHandler } from 'express';
 import helmet from 'helmet';
@@ -15,7 +16,14 @@ export function mountRouters(app: Express, context: Context): Routers {
   const routers: Routers = { anonymous: Router(), user: Router(), guest: Router(), member: Router() };
   routers.anonymous.get('/health', createHealthHandler(context));
 
-  app.use(helmet(), compression(), disableHttpCaching, express.json({ limit: '100kb' }));
+  // Responses are never cached, so an ETag would be calculated for nothing.
+  app.disable('etag');
+  app.use(
+    helmet(),
+    compression({ level: constants.Z_BEST_SPEED }),
+    disableHttpCaching,
+    express.json({ limit: '100kb' }),
+  );
   app.use(routers.anonymous);
   app.use(createUserMiddleware(context), createWriteLimitMiddleware(context), routers.user);
   app.use(

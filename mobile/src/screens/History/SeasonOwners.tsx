@@ -33,7 +33,7 @@ function TeamSeasonRow({ league, team, options }: TeamSeasonRowProps): ReactElem
 
   return (
     <Row isHighlighted={team.isReassigned}>
-      <Avatar subject={team} />
+      {manager && <Avatar subject={manager} />}
       <RowText title={team.name} subtitle={manager && `Counts for ${manager.ownerName ?? manager.name}`} />
       {team.isReassigned && <Button {...buttonProps} label="Undo" onPress={() => assignManager(null)} />}
       {!team.isReassigned && options.length > 0 && (

@@ -1,5 +1,5 @@
 import type { LeagueRole } from '@rafters/contracts/leagues';
-import { queryColumn, queryOptionalRow, type Database } from '../../database/query';
+import { prepareStatement, queryColumn, queryOptionalRow, type Database } from '../../database/query';
 import { ApiError, requireFound } from '../../http/apiError';
 
 /** A user's role in one league. Routes and socket events are authorized by it. */
@@ -19,7 +19,9 @@ export async function getLeagueAccess(
 ): Promise<LeagueAccess> {
   const access = await queryOptionalRow<LeagueAccess>(
     database,
-    'SELECT league_id, user_id, role, manager_id FROM league_roles WHERE league_id = $1 AND user_id = $2',
+    prepareStatement(
+      'SELECT league_id, user_id, role, manager_id FROM league_roles WHERE league_id = $1 AND user_id = $2',
+    ),
     [leagueId, userId],
   );
   return requireFound(access, 'league');

@@ -7,7 +7,7 @@ import type {
 } from '@rafters/contracts/leagues';
 import { SYNC_COOLDOWN_MINUTES } from '@rafters/contracts/sync';
 import type { Context } from '../../context';
-import { queryOptionalRow, queryRows, type Database } from '../../database/query';
+import { prepareStatement, queryOptionalRow, queryRows, type Database } from '../../database/query';
 import { requireFound } from '../../http/apiError';
 import { signAvatar } from '../account/avatars';
 import type { LeagueAccess } from './access';
@@ -48,7 +48,7 @@ export async function getLeagueCard(
 ): Promise<LeagueCard> {
   const card = await queryOptionalRow<LeagueCard>(
     database,
-    `SELECT ${CARD_COLUMNS} ${FROM_USER_LEAGUES} AND leagues.id = $2`,
+    prepareStatement(`SELECT ${CARD_COLUMNS} ${FROM_USER_LEAGUES} AND leagues.id = $2`),
     [userId, leagueId],
   );
   return requireFound(card, 'league');

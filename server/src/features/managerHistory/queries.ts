@@ -5,12 +5,11 @@ import { requireFound } from '../../http/apiError';
 export function listTeamSeasons(database: Database, leagueId: string): Promise<TeamSeason[]> {
   return queryRows(
     database,
-    `SELECT teams.id AS team_id, teams.manager_id, teams.name, teams.owner_name, teams.avatar_url,
-       seasons.year, teams.assigned_manager_id IS NOT NULL AS is_reassigned,
-       (SELECT color_index FROM managers WHERE id = teams.manager_id)
-     FROM seasons JOIN teams ON teams.season_id = seasons.id
-     WHERE seasons.league_id = $1
-     ORDER BY seasons.year DESC, teams.standing_rank`,
+    `SELECT teams.id AS team_id, teams.manager_id, teams.name, teams.owner_name,
+       (SELECT year FROM seasons WHERE id = teams.season_id), teams.assigned_manager_id IS NOT NULL AS is_reassigned
+     FROM teams
+     WHERE season_id = ANY(ARRAY(SELECT id FROM seasons WHERE league_id = $1))
+     ORDER BY year DESC, teams.standing_rank`,
     [leagueId],
   );
 }

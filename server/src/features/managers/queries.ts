@@ -1,5 +1,5 @@
 import type { ManagerProfile } from '@rafters/contracts/managers';
-import { queryOptionalRow, queryRows, type Database } from '../../database/query';
+import { prepareStatement, queryOptionalRow, queryRows, type Database } from '../../database/query';
 import type { LineupCandidate } from './bestLineup';
 import type { TeamResult } from './luck';
 
@@ -47,7 +47,7 @@ export function findManagerProfile(
 ): Promise<Omit<ManagerProfile, 'ledger'> | null> {
   return queryOptionalRow(
     database,
-    `SELECT id AS manager_id, team_name AS name, avatar_url, color_index, owner_name,
+    prepareStatement(`SELECT id AS manager_id, team_name AS name, avatar_url, color_index, owner_name,
        ARRAY(SELECT year FROM league_titles WHERE league_id = $1 AND champion_manager_id = managers.id ORDER BY year) AS title_years,
        (SELECT roster_json::json -> 'assets' FROM valued_rosters JOIN teams ON teams.id = team_id
         WHERE league_id = $1 AND manager_id = managers.id LIMIT 1) AS roster,
@@ -63,7 +63,7 @@ export function findManagerProfile(
         LEFT JOIN team_performances ON team_performances.team_id = teams.id
         LEFT JOIN season_recaps ON season_recaps.season_id = seasons.id AND status = 'complete'
         WHERE manager_id = managers.id) AS seasons
-     FROM managers WHERE league_id = $1 AND id = (SELECT resolve_manager_id($2))`,
+     FROM managers WHERE league_id = $1 AND id = (SELECT resolve_manager_id($2))`),
     [leagueId, managerId],
   );
 }

@@ -1,5 +1,5 @@
 import type { LineupEntry, Matchup } from '@rafters/contracts/matchups';
-import { queryOptionalRow, queryRows, type Database } from '../../database/query';
+import { prepareStatement, queryOptionalRow, queryRows, type Database } from '../../database/query';
 
 const SELECT_MATCHUPS = `
   SELECT matchups.id, seasons.year, week, week_count, kind, home_points, away_points, result,
@@ -23,9 +23,9 @@ export function listMatchupWeeks(
 export function listWeekMatchups(database: Database, seasonId: string, week: number): Promise<Matchup[]> {
   return queryRows(
     database,
-    `${SELECT_MATCHUPS}
+    prepareStatement(`${SELECT_MATCHUPS}
      WHERE season_id = $1 AND week <= $2 AND $2 < week + week_count
-     ORDER BY kind = 'playoff' DESC, matchups.id`,
+     ORDER BY kind = 'playoff' DESC, matchups.id`),
     [seasonId, week],
   );
 }
@@ -35,10 +35,11 @@ export function findMatchup(
   leagueId: string,
   matchupId: string,
 ): Promise<Matchup | null> {
-  return queryOptionalRow(database, `${SELECT_MATCHUPS} WHERE seasons.league_id = $1 AND matchups.id = $2`, [
-    leagueId,
-    matchupId,
-  ]);
+  return queryOptionalRow(
+    database,
+    prepareStatement(`${SELECT_MATCHUPS} WHERE seasons.league_id = $1 AND matchups.id = $2`),
+    [leagueId, matchupId],
+  );
 }
 
 export function listLineupEntries(

@@ -1,5 +1,5 @@
 import type { GameResult, PickResult, SurvivorGame } from '@rafters/contracts/picks';
-import { queryExists, queryRows, type Database } from '../../database/query';
+import { prepareStatement, queryExists, queryRows, type Database } from '../../database/query';
 
 interface StoredSurvivorPick {
   userId: string;
@@ -18,8 +18,8 @@ export function listSurvivorPicks(
 ): Promise<StoredSurvivorPick[]> {
   return queryRows(
     database,
-    `SELECT user_id, week, choice, result, (locks_at <= $2) IS TRUE AS has_kicked_off
-     FROM survivor_results WHERE contest_id = $1 ORDER BY week`,
+    prepareStatement(`SELECT user_id, week, choice, result, (locks_at <= $2) IS TRUE AS has_kicked_off
+     FROM survivor_results WHERE contest_id = $1 ORDER BY week`),
     [contestId, now],
   );
 }

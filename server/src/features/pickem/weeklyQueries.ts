@@ -2,6 +2,7 @@ import type { Contest, MatchupSource } from '@rafters/contracts/contests';
 import type { GameResult, WeeklyGame } from '@rafters/contracts/picks';
 import {
   executeStatement,
+  prepareStatement,
   queryColumn,
   queryExists,
   queryOptionalRow,
@@ -52,7 +53,10 @@ export function listWeeklyGames(
   contest: Contest,
   week: number,
 ): Promise<StoredWeeklyGame[]> {
-  return queryRows(database, SELECT_WEEK_GAMES[contest.matchupSource ?? 'league'], [contest.id, week]);
+  return queryRows(database, prepareStatement(SELECT_WEEK_GAMES[contest.matchupSource ?? 'league']), [
+    contest.id,
+    week,
+  ]);
 }
 
 /** Returns the last week of the league's season, or undefined if that season is not imported. */

@@ -1,4 +1,10 @@
-import { executeStatement, queryColumn, queryRows, type Database } from '../../database/query';
+import {
+  executeStatement,
+  prepareStatement,
+  queryColumn,
+  queryRows,
+  type Database,
+} from '../../database/query';
 import type { NflGameStatus } from '../../platforms/scoreboard/nflGame';
 
 export interface WeekKey {
@@ -24,7 +30,9 @@ export interface StoredGame {
 export function listNflWeeks(database: Database, year: number): Promise<NflWeek[]> {
   return queryRows(
     database,
-    'SELECT week, first_kickoff_at, last_kickoff_at, ends_at FROM nfl_weeks WHERE year = $1 ORDER BY week',
+    prepareStatement(
+      'SELECT week, first_kickoff_at, last_kickoff_at, ends_at FROM nfl_weeks WHERE year = $1 ORDER BY week',
+    ),
     [year],
   );
 }

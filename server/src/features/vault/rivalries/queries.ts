@@ -40,15 +40,13 @@ export async function listMeetings(
 ): Promise<Meeting[]> {
   const matchups = await queryRows<StoredMatchup & { isHome: boolean }>(
     database,
-    `WITH seasons AS MATERIALIZED (
-       SELECT id, year,
-         (SELECT id FROM teams WHERE season_id = seasons.id AND manager_id = $2 LIMIT 1) AS team_id,
-         (SELECT id FROM teams WHERE season_id = seasons.id AND manager_id = $3 LIMIT 1) AS opponent_id
-       FROM seasons WHERE league_id = $1
-     )
-     SELECT ${MATCHUP_COLUMNS}, home_team_id = team_id AS is_home
-     FROM seasons JOIN matchups ON matchups.season_id = seasons.id
-     WHERE (home_team_id, away_team_id) IN ((team_id, opponent_id), (opponent_id, team_id))
+    `WITH own_teams AS (SELECT id FROM teams WHERE manager_id = $2),
+       opponent_teams AS (SELECT id FROM teams WHERE manager_id = $3)
+     SELECT ${MATCHUP_COLUMNS}, home_team_id IN (TABLE own_teams) AS is_home
+     FROM matchups JOIN seasons ON seasons.id = matchups.season_id
+     WHERE league_id = $1 AND (
+       home_team_id = ANY(ARRAY(TABLE own_teams)) AND away_team_id = ANY(ARRAY(TABLE opponent_teams))
+       OR home_team_id = ANY(ARRAY(TABLE opponent_teams)) AND away_team_id = ANY(ARRAY(TABLE own_teams)))
      ORDER BY year DESC, week DESC`,
     [leagueId, managerId, opponentId],
   );
