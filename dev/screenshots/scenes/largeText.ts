@@ -1,7 +1,8 @@
 import { pressControl, waitForText, type SceneContext } from '../scene';
 
 /** The browser has no system text size, so this imitates 130% by enlarging each text element. */
-const LARGE_TEXT_STYLE = 'div[dir=auto]:not([aria-hidden] *, [role=img] *), h1[dir=auto] { zoom: 1.3 }';
+const FIXED_SIZE_TEXT = '[aria-hidden] *, [role=img] *, .font-figure, [class*="text-[24px]"]';
+const LARGE_TEXT_STYLE = `:is(div, h1)[dir=auto]:not(${FIXED_SIZE_TEXT}) { zoom: 1.3 }`;
 const TAB_NAMES = ['Feed', 'Stats', 'Trades', 'Rankings', "Pick'em", 'Vault', 'Chat'];
 
 export async function captureLargeText({ openApp, captureScreen, commissioner }: SceneContext) {

@@ -20,7 +20,7 @@ export function SegmentedControl<Label extends string>({
   return (
     <View
       role="tablist"
-      className={clsx('flex-row rounded-control border border-outline bg-card px-[3px]', className)}
+      className={clsx('flex-row flex-wrap rounded-control border border-outline bg-card px-[3px]', className)}
     >
       {labels.map(label => {
         const isSelected = label === value;
@@ -35,7 +35,7 @@ export function SegmentedControl<Label extends string>({
           >
             <View
               className={clsx(
-                'grow items-center justify-center rounded-[9px] px-2',
+                'grow items-center justify-center rounded-[9px] px-1',
                 isSelected ? 'bg-primary' : 'bg-transparent',
               )}
             >

@@ -10,5 +10,7 @@ export function FilterRow({
   className?: string;
   children: ReactNode;
 }): ReactElement {
-  return <View className={clsx('flex-row items-center gap-2 px-4 pt-2', className)}>{children}</View>;
+  return (
+    <View className={clsx('flex-row flex-wrap items-center gap-x-2 px-4 pt-2', className)}>{children}</View>
+  );
 }

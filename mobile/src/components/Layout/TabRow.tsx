@@ -34,7 +34,7 @@ export function TabRow<Name extends string>({ tabs, activeName, onSelect }: TabR
               haptic="selection"
               onPress={() => onSelect(name)}
               className={clsx(
-                'min-h-12 min-w-11 grow items-center justify-center gap-0.5 rounded-control px-1.5',
+                'min-h-12 min-w-11 grow items-center justify-center gap-0.5 rounded-control px-0.5',
                 isActive ? 'bg-highlight' : 'bg-transparent',
               )}
             >

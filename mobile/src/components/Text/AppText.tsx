@@ -24,8 +24,14 @@ const VARIANT_CLASSES = {
 
 export type TextVariant = keyof typeof VARIANT_CLASSES;
 
-/** Tables and controls hold up to this much system text enlargement. Body text has no limit. */
+/** Tables and controls hold up to this much system text enlargement. */
 export const MAX_FONT_SCALE = 1.3;
+
+/** Body text has no limit. Titles and figures are large already, and would take the room that names need. */
+function getMaxFontScale(variant: TextVariant): number | undefined {
+  if (variant === 'body') return undefined;
+  return /^(title|figure|wordmark)/.test(variant) ? 1 : MAX_FONT_SCALE;
+}
 
 export interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -43,7 +49,7 @@ export function AppText({
   const colors = useColors();
   return (
     <Text
-      maxFontSizeMultiplier={variant === 'body' ? undefined : MAX_FONT_SCALE}
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
       className={clsx(VARIANT_CLASSES[variant], className)}
       style={[{ color: colors[color] }, style]}
       {...props}

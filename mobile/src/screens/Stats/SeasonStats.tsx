@@ -62,7 +62,7 @@ export function SeasonStats({ league, season, onChangeYear }: SeasonStatsProps):
           isSelected={filters.roster !== 'all'}
           onChange={roster => changeFilters({ roster })}
         />
-        <View className="flex-1 items-end">
+        <View className="grow items-end">
           {query.currentData && <StatsExplanation leagueId={league.id} table={query.currentData} />}
         </View>
       </FilterRow>
