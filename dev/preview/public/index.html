@@ -29,7 +29,10 @@
         outline: 2px solid #3a3348;
       }
       aside {
-        width: 320px;
+        width: 360px;
+        max-height: 90vh;
+        overflow-y: auto;
+        color-scheme: dark;
         padding: 16px;
       }
       h1 {

@@ -47,7 +47,12 @@ export function PlayerFilterBar({ positions, filters, onChange }: PlayerFilterBa
 
   return (
     <FilterRow>
-      <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerClassName="gap-1">
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        className="flex-1"
+        contentContainerClassName="gap-1"
+      >
         {[null, ...positions].map(position => (
           <View key={position ?? 'All'}>
             <Chip
