@@ -7,6 +7,13 @@ import { TEST_LOGINS } from './testLogins';
 
 const API_PORT = Number(process.env.PORT ?? 3000);
 const PREVIEW_PORT = Number(process.env.PREVIEW_PORT ?? 8080);
+const METRO_ARGUMENTS = [
+  '../node_modules/react-native/cli.js',
+  'start',
+  '--no-interactive',
+  '--host',
+  '127.0.0.1',
+];
 
 async function main() {
   const usesLivePlatforms = process.env.PLATFORMS === 'live';
@@ -21,11 +28,10 @@ async function main() {
   console.log('Preparing the demo leagues and bundling the preview. The first run takes about a minute.');
   const demo = usesLivePlatforms ? undefined : await prepareDemo(server);
   const preview = await startPreviewServer(server, PREVIEW_PORT, demo);
-  const metro = spawn(
-    'npm',
-    ['start', '--silent', '--workspace', 'mobile', '--', '--no-interactive', '--host', '127.0.0.1'],
-    { stdio: ['ignore', 'ignore', 'inherit'] },
-  );
+  const metro = spawn(process.execPath, METRO_ARGUMENTS, {
+    cwd: 'mobile',
+    stdio: ['ignore', 'ignore', 'inherit'],
+  });
   process.once('exit', () => metro.kill());
   for (const signal of ['SIGINT', 'SIGTERM'])
     process.once(signal, () => server.stop().finally(() => process.exit()));

@@ -1,3 +1,4 @@
+const os = require('node:os');
 const path = require('node:path');
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 
@@ -5,6 +6,8 @@ module.exports = mergeConfig(getDefaultConfig(__dirname), {
   watchFolders: ['node_modules', 'contracts', 'mobile', 'test'].map(directory =>
     path.resolve(__dirname, '../..', directory),
   ),
+  // With one worker, Metro transforms in this process and stalls the API.
+  maxWorkers: Math.max(2, os.availableParallelism() - 1),
   reporter: { update() {} },
   // React Native's start-up modules need the native runtime.
   serializer: { getModulesRunBeforeMainModule: () => [], getPolyfills: () => [] },

@@ -5,6 +5,8 @@ import type { Pool } from 'pg';
 import PgBoss from 'pg-boss';
 import type { Logger } from 'pino';
 import type { Context } from '../context';
+import { acquireTransactionLock } from '../database/locks';
+import { runInTransaction } from '../database/transaction';
 
 const POLL_INTERVAL_MS = 2000;
 const RETRY_LIMIT = 3;
@@ -45,6 +47,24 @@ export async function insertJob(
   delaySeconds = 0,
 ): Promise<void> {
   await boss.send(jobName, payload, { singletonKey: JSON.stringify(payload), startAfter: delaySeconds });
+}
+
+/** pg-boss deadlocks if two instances create its queues at once, so they take turns. */
+function createQueues(pool: Pool, boss: PgBoss, jobs: Job<object>[]): Promise<void> {
+  return runInTransaction(pool, async transaction => {
+    await acquireTransactionLock(transaction, 'job-queues');
+    await boss.start();
+    for (const { name } of jobs) {
+      await boss.createQueue(name, {
+        name,
+        policy: 'short',
+        retryLimit: RETRY_LIMIT,
+        retryDelay: RETRY_DELAY_SECONDS,
+        retryBackoff: true,
+        expireInSeconds: JOB_TIMEOUT_SECONDS,
+      });
+    }
+  });
 }
 
 /** Runs the jobs in the calling thread. */
@@ -96,18 +116,8 @@ export function createJobQueue(pool: Pool, logger: Logger, options?: PgBoss.Cons
     },
     async start(context) {
       const jobs = context.features.flatMap(feature => feature.jobs ?? []);
-      await boss.start();
       // All queues exist before any worker starts, because jobs send other jobs.
-      for (const { name } of jobs) {
-        await boss.createQueue(name, {
-          name,
-          policy: 'short',
-          retryLimit: RETRY_LIMIT,
-          retryDelay: RETRY_DELAY_SECONDS,
-          retryBackoff: true,
-          expireInSeconds: JOB_TIMEOUT_SECONDS,
-        });
-      }
+      await createQueues(pool, boss, jobs);
       for (const job of jobs) {
         if (job.runsAtStartup) await insertJob(boss, job.name, {});
         workers.push(...range(job.workerCount ?? 1).map(() => runWorker(job, context)));
