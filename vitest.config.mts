@@ -6,6 +6,8 @@ function defineProject(name: string, include: string[], timeoutMs: number, globa
       name,
       include,
       globalSetup,
+      // Each file has its own server and database, so files can share loaded modules.
+      isolate: false,
       expect: { poll: { timeout: 20_000 } },
       testTimeout: timeoutMs,
       hookTimeout: timeoutMs,

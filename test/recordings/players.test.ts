@@ -3,9 +3,10 @@ import { queryRows } from '../../server/src/database/query';
 import { getSeason } from '../../server/src/features/leagues/seasonQueries';
 import { getSeasonStatLines } from '../../server/src/features/players/nflQueries';
 import { scoreStatLine } from '../../server/src/features/players/weeklyPoints';
+import { waitForValuation } from '../support/jobs';
 import { linkLeague } from '../support/leagueActions';
 import { setUpTestServer } from '../support/setUpTestServer';
-import { listValuesAtTrades, revalueWithoutLaterData, waitForValuation } from '../support/jobs';
+import { listValuesAtTrades, revalueWithoutLaterData } from '../support/valuation';
 import { rankPreseasonPlayers } from './preseasonValues';
 import { getRecordedLeagueId, SLEEPER_SET_NAMES, startSleeperReplay } from './sleeperReplay';
 

@@ -1,4 +1,5 @@
 import type { League } from '@rafters/contracts/leagues';
+import { memoize } from 'es-toolkit';
 import { startSync } from '../../server/src/features/sync/syncJobs';
 import { generateLeague, type LeagueOptions } from '../fakes/generator/generateLeague';
 import type { ApiClient } from './apiClient';
@@ -8,8 +9,8 @@ import type { TestServer } from './testServer';
 type SignInPlatform = 'espn' | 'mfl';
 type FakeLeagueOptions = Partial<LeagueOptions> & { isPrivate?: boolean };
 
-/** Above the seeds of `addSleeperLeague`. */
-let lastSeed = 1000;
+/** Each server's seeds start above those of `addSleeperLeague`. */
+const getSeedCounter = memoize((_platforms: TestServer['platforms']) => ({ lastSeed: 1000 }));
 
 /** Generates a league, by default of four teams and one season in progress, and serves it from the platform's fake. */
 export function addFakeLeague<Name extends SignInPlatform>(
@@ -17,8 +18,8 @@ export function addFakeLeague<Name extends SignInPlatform>(
   platform: Name,
   { isPrivate, ...leagueOptions }: FakeLeagueOptions = {},
 ) {
-  lastSeed += 1;
-  const source = generateLeague(platforms.world, { seed: lastSeed, teamCount: 4, ...leagueOptions });
+  const seed = (getSeedCounter(platforms).lastSeed += 1);
+  const source = generateLeague(platforms.world, { seed, teamCount: 4, ...leagueOptions });
   return platforms[platform].addLeague(source, { isPrivate }) as ReturnType<
     TestServer['platforms'][Name]['addLeague']
   >;
