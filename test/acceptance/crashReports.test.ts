@@ -36,7 +36,7 @@ beforeAll(async () => {
 
   const app = await launchApp(member, device);
   await app.pressControl(league.name);
-  await app.findByRole('tab', { name: 'Rankings' });
+  await app.findByText(`${league.name} is on Rafters`);
   await runScenario('queryDatabase', 'DELETE FROM memberships WHERE user_id = $1', [member.user.id]);
   await app.pressControl('Rankings', 'tab');
   await app.findAllByText("This didn't load");

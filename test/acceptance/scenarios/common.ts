@@ -1,4 +1,5 @@
 import type { LeagueOptions } from '../../fakes/generator/generateLeague';
+import { waitForJobs } from '../../support/jobs';
 import type { TestServer } from '../../support/testServer';
 
 export async function createUser(server: TestServer) {
@@ -8,6 +9,8 @@ export async function createUser(server: TestServer) {
 /** Returns an imported league and the session of each role. */
 export async function createLeague(server: TestServer, options?: Partial<LeagueOptions>) {
   const { league, commissioner, member, guest } = await server.createLeague(options);
+  // Otherwise a job's `league:update` reloads screens at an arbitrary point of a test.
+  await waitForJobs(server.context.pool);
   return { league, commissioner: commissioner.session, member: member.session, guest: guest.session };
 }
 
