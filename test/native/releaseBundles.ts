@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { statSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import { OUTPUT_DIRECTORY, readText, runCommand } from './commands';
 
@@ -20,7 +21,17 @@ function formatFileSize(filePath: string): string {
 /** Returns the bundle's path. */
 function buildReleaseBundle(platform: string, buildSettings: Record<string, string>): string {
   const bundlePath = path.join(OUTPUT_DIRECTORY, `${platform}.bundle`);
-  const inputParameters = ['--entry-file', 'index.js', '--dev', 'false', '--platform', platform];
+  const inputParameters = [
+    // Metro's default is a single worker on two cores.
+    '--max-workers',
+    String(availableParallelism()),
+    '--entry-file',
+    'index.js',
+    '--dev',
+    'false',
+    '--platform',
+    platform,
+  ];
   const outputParameters = ['--bundle-output', bundlePath, '--sourcemap-output', `${bundlePath}.map`];
   runCommand('npx', ['react-native', 'bundle', ...inputParameters, ...outputParameters], buildSettings);
   return bundlePath;
